@@ -1,0 +1,4 @@
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+export const MAX_PICKED_FILE_MEGABYTES = 30;
+export const MAX_DOCUMENT_PAGE_COUNT = 30;
