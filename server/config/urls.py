@@ -5,6 +5,8 @@ from core.health import HealthView
 urlpatterns = [
     path("health", HealthView.as_view()),
     path("", include("passes.urls")),
+    path("", include("certificates.urls")),
+    path("", include("tickets.urls")),
 ]
 
 handler400 = "core.errors.handle_bad_request"

@@ -18,6 +18,8 @@ INSTALLED_APPS = [
     "drf_spectacular",
     "core",
     "passes",
+    "certificates",
+    "tickets",
 ]
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
@@ -74,6 +76,8 @@ REST_FRAMEWORK = {
         "pass_address": env.str("PASS_ADDRESS_RATE", default="1200/hour"),
         "lookup_install": env.str("LOOKUP_INSTALL_RATE", default="60/hour"),
         "lookup_address": env.str("LOOKUP_ADDRESS_RATE", default="1200/hour"),
+        "alerts_install": env.str("ALERTS_INSTALL_RATE", default="120/hour"),
+        "alerts_address": env.str("ALERTS_ADDRESS_RATE", default="2400/hour"),
     },
     "EXCEPTION_HANDLER": "core.errors.handle_api_exception",
     "NUM_PROXIES": env.int("PROXY_COUNT", default=1),
@@ -83,13 +87,29 @@ SPECTACULAR_SETTINGS = {
     "TITLE": "Criss API",
     "VERSION": "1.0.0",
     "COMPONENT_SPLIT_REQUEST": True,
+    "ENUM_NAME_OVERRIDES": {
+        "CertificateType": "certificates.serializers.CERTIFICATE_TYPES",
+        "TicketStatus": "tickets.records.TICKET_STATUSES",
+    },
 }
 
 CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_IGNORE_RESULT = True
+ALERT_SCHEDULER_INTERVAL_SECONDS = 10
 CELERY_BEAT_SCHEDULE = {
     "purge-expired-passes": {"task": "passes.tasks.purge_expired_passes", "schedule": 10 * 60},
+    "queue-due-checks": {
+        "task": "tickets.tasks.queue_due_checks",
+        "schedule": ALERT_SCHEDULER_INTERVAL_SECONDS,
+        # Runs that accumulate while the workers are down or busy would exceed the rate limit.
+        "options": {"expires": ALERT_SCHEDULER_INTERVAL_SECONDS},
+    },
+    "report-portal-failures": {"task": "tickets.tasks.report_portal_failures", "schedule": 15 * 60},
+    "purge-inactive-subscriptions": {
+        "task": "tickets.tasks.purge_inactive_subscriptions",
+        "schedule": 60 * 60,
+    },
 }
 
 LOGGING = {
