@@ -2,6 +2,8 @@
 
 from typing import Any
 
+from django.conf import settings
+from django.core.exceptions import RequestDataTooBig
 from django.http import HttpRequest, JsonResponse
 from rest_framework import serializers
 from rest_framework.exceptions import ValidationError
@@ -32,7 +34,11 @@ def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Respo
 
 
 def handle_bad_request(request: HttpRequest, exception: Exception) -> JsonResponse:
-    return JsonResponse({"code": "invalid_request", "message": "Malformed request."}, status=400)
+    if isinstance(exception, RequestDataTooBig):
+        message = f"The request body exceeds {settings.DATA_UPLOAD_MAX_MEMORY_SIZE} bytes."
+    else:
+        message = "Malformed request."
+    return JsonResponse({"code": "invalid_request", "message": message}, status=400)
 
 
 def handle_not_found(request: HttpRequest, exception: Exception) -> JsonResponse:

@@ -6,7 +6,8 @@ import pytest
 
 
 @pytest.mark.parametrize(
-    "variable_name", ["DJANGO_SECRET_KEY", "ALLOWED_HOSTS", "DATABASE_URL", "REDIS_URL"]
+    "variable_name",
+    ["DJANGO_SECRET_KEY", "ALLOWED_HOSTS", "DATABASE_URL", "REDIS_URL", "LICENCE_ENCRYPTION_KEYS"],
 )
 def test_default_settings_refuse_to_start_without_variable(variable_name, settings):
     environment = {**os.environ}
