@@ -1,0 +1,5 @@
+/* The build defines the --color, --radius and --font properties from src/constants/tokens.json. */
+@import './base.css';
+@import './messages.css';
+@import './pass.css';
+@import './zoom.css';
