@@ -1,0 +1,87 @@
+import { describeOwner } from '../labels/describeOwner';
+import { findLabelBeside } from '../labels/findLabelBeside';
+import { isOpenLabel } from '../labels/isOpenLabel';
+import {
+  findAlignedCell,
+  findSignificantAfter,
+  findSignificantBefore,
+  getTokensBefore,
+  hasRole,
+  isDateLabel,
+  isSubject,
+} from '../text/navigation';
+import { RANKS } from './rankPeriod';
+import { spansStandardTerm } from './terms';
+
+const TERM_ROLES = ['period', 'validity', 'expiry', 'start'];
+
+const createPeriod = (properties) => ({ rank: RANKS.weak, cueCount: 0, ...properties });
+
+/** Returns the first mention of this document that has the first of `roles` to occur. */
+export function findOwnMention(mentions, roles) {
+  const ownMentions = mentions.filter(
+    ({ isForeign, isDoubtful, isOwn, token }) =>
+      !isForeign && (isOwn || !isDoubtful) && !token.isMonthOnly,
+  );
+  return roles.map((role) => ownMentions.find((mention) => mention.role === role)).find(Boolean);
+}
+
+function findDurationLabel(duration) {
+  const rowAbove = duration.row.previous;
+  const startsCell = findSignificantBefore(duration)?.cell !== duration.cell;
+  const cellAbove = startsCell && rowAbove ? findAlignedCell(duration.cell, rowAbove) : undefined;
+  return findLabelBeside(duration) ?? cellAbove?.tokens.findLast(isOpenLabel);
+}
+
+/** Tells whether `duration` is the document's term, as opposed to a notice period or a limit. */
+function isTerm(duration, start, type) {
+  const label = findDurationLabel(duration);
+  const termLabel = hasRole(label, ...TERM_ROLES) ? label : undefined;
+  const [previous, next] = [findSignificantBefore(duration), findSignificantAfter(duration)];
+  const { isForeign, isDoubtful, isOwn } = describeOwner(duration, termLabel, type);
+  if (isForeign || (hasRole(next, 'unrelated') && next.cell === duration.cell)) return false;
+
+  const followsFor = /^for$/i.test(getTokensBefore(duration)[0]?.text ?? '');
+  const adjoinsStart = previous === start.token || (next !== undefined && next === start.label);
+  if (adjoinsStart) return !/^within$/i.test(previous?.text ?? '');
+  if (termLabel) return isOwn || !isDoubtful;
+  const namesCover = (token) => isSubject(token) && hasRole(token, type, 'document');
+  const isNearStart = Math.abs(duration.row.index - start.token.row.index) <= 2;
+  const precedesStartLabel = isDateLabel(next) && hasRole(next, 'from', 'start');
+  return isNearStart && ((followsFor && (isOwn || precedesStartLabel)) || namesCover(next));
+}
+
+/** Returns a `{start, duration}` period for each duration that states the document's term. */
+export function listDurationPeriods(tokens, mentions, type) {
+  const start =
+    findOwnMention(mentions, ['start', 'from', 'period']) ??
+    mentions.find((mention) => hasRole(mention, 'start', 'from') && !mention.isForeign) ??
+    findOwnMention(mentions, ['issue']);
+  if (!start) return [];
+  return tokens
+    .filter((token) => token.kind === 'duration' && token.count > 0 && isTerm(token, start, type))
+    .map((duration) => createPeriod({ start, duration }));
+}
+
+/**
+ * Returns consecutive dates that are a standard term apart, on a document whose expiry label was
+ * separated from its value.
+ */
+export function listDetachedPeriods(tokens, mentions) {
+  const assignedLabels = new Set(mentions.map(({ label }) => label));
+  const hasDetachedLabel = tokens.some(
+    (token) =>
+      hasRole(token, 'expiry', 'period') && !assignedLabels.has(token) && isOpenLabel(token),
+  );
+  const candidates = mentions.filter(
+    (mention) =>
+      !mention.isForeign &&
+      !mention.token.isMonthOnly &&
+      hasRole(mention, undefined, 'unspecified', 'start', 'from', 'period', 'issue'),
+  );
+  return candidates.slice(1).flatMap((end, index) => {
+    const start = candidates[index];
+    const isExpected = hasDetachedLabel || hasRole(start, 'period', 'from');
+    return isExpected && spansStandardTerm(start, end) ? [createPeriod({ start, end })] : [];
+  });
+}

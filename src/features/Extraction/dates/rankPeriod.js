@@ -1,0 +1,66 @@
+import { getRowsAbove, hasRole, isDateLabel, isProse } from '../text/navigation';
+import { spansStandardTerm } from './terms';
+
+export const RANKS = { rejected: 0, weak: 1, likely: 2, explicit: 3 };
+
+const PERIOD_HEADING_DISTANCE = 3;
+
+/** Tells whether a label such as `Period of Insurance` stands shortly before `mention`. */
+function followsPeriodLabel({ token }) {
+  const precedingTokens = [
+    ...token.row.tokens.slice(0, token.index),
+    ...getRowsAbove(token.row, PERIOD_HEADING_DISTANCE).flatMap((row) => row.tokens),
+  ];
+  return precedingTokens.some(
+    (other) => isDateLabel(other) && hasRole(other, 'period', 'validity') && !isProse(other.cell),
+  );
+}
+
+function rankRange({ start, end }, isOwn) {
+  if (hasRole(start, 'unrelated')) return RANKS.rejected;
+  if (hasRole(start, 'period', 'validity', 'start', 'expiry')) return RANKS.explicit;
+  const cues = [
+    isOwn || followsPeriodLabel(start),
+    hasRole(start, 'from'),
+    spansStandardTerm(start, end),
+  ];
+  return Math.min(RANKS.weak + cues.filter(Boolean).length, RANKS.explicit);
+}
+
+function rankLabel({ start, end }, type) {
+  switch (end.role) {
+    case 'expiry':
+      return RANKS.explicit;
+    case 'nextInspection':
+      return type === 'fitness' ? RANKS.likely : RANKS.rejected;
+    // On a renewal notice this label gives the start of cover, so a policy needs an earlier start.
+    case 'renewal':
+      return type !== 'insurance' || spansStandardTerm(start, end) ? RANKS.weak : RANKS.rejected;
+    case 'validity':
+      return /validity/i.test(end.label.text) ? RANKS.likely : RANKS.rejected;
+    case 'until':
+      return end.isOwn || followsPeriodLabel(end) ? RANKS.likely : RANKS.rejected;
+    default:
+      return followsPeriodLabel(end) ? RANKS.likely : RANKS.rejected;
+  }
+}
+
+/**
+ * Returns `period` with its `rank`, which says how clearly the text makes it the document's own
+ * period, and its `cueCount`, which orders periods of one rank.
+ */
+export function rankPeriod(period, type) {
+  const { start, end, isRange } = period;
+  // The caption of a range stands before its start.
+  const captions = isRange ? [start, ...(end.label ? [end] : [])] : [end];
+  const isOwn = captions.some((mention) => mention.isOwn);
+  const isStandard = spansStandardTerm(start, end);
+  const sharesForeignStart = start?.isForeign && !isOwn && start.token.cell === end.token.cell;
+
+  let rank = isRange ? rankRange(period, isOwn) : rankLabel(period, type);
+  if (captions.some((mention) => mention.isSecondary)) rank = Math.min(rank, RANKS.likely);
+  if (captions[0].isDoubtful) rank -= isOwn ? 1 : isStandard ? 2 : RANKS.explicit;
+  if (captions.some((mention) => mention.isForeign) || sharesForeignStart) rank = RANKS.rejected;
+
+  return { ...period, rank, cueCount: [isOwn, start, isStandard].filter(Boolean).length };
+}

@@ -1,0 +1,69 @@
+import {
+  findAlignedCell,
+  getCellText,
+  getRowsBelow,
+  getTokensAfter,
+  hasRole,
+  isDate,
+  isFieldLabel,
+  isLabel,
+  isProse,
+  isWord,
+  takeUntil,
+} from '../text/navigation';
+
+// `Registration Number of the Vehicle`, `Chassis No. (VIN)`
+const LABEL_SUFFIX_PATTERN =
+  /^(?:[ .]*(?:of (?:the )?(?:insured |motor )?(?:vehicle|car)s?\b|\([^)]{0,30}\)?))*[\s.:;#=)-]*/i;
+
+/** Tells whether `token` starts the next caption. `TO` in the plate `1234 TO` does not. */
+const startsCaption = (token) =>
+  token.gapAfter.includes(':') ||
+  (isLabel(token) &&
+    !hasRole(token, 'to') &&
+    !/^[/-]$/.test(token.gapBefore) &&
+    !/^[/-]$/.test(token.gapAfter));
+
+const isCaptionCell = ({ tokens }) =>
+  tokens.some(startsCaption) &&
+  !takeUntil(tokens, startsCaption).some((token) => isWord(token) || isDate(token));
+
+function readUntilCaption(tokens, start) {
+  const lastToken = takeUntil(tokens, startsCaption).at(-1);
+  return lastToken ? lastToken.row.line.slice(start, lastToken.end) : '';
+}
+
+const readCell = (cell) =>
+  cell && !isCaptionCell(cell) ? readUntilCaption(cell.tokens, cell.start) : '';
+
+function readBelow({ cell, row }) {
+  const cellsBelow = getRowsBelow(row, 2).map((rowBelow) => findAlignedCell(cell, rowBelow));
+  // The first row may hold only the second line of a wrapped header.
+  const isHeaderRemainder = !row.next?.tokens.some(
+    (token) => isWord(token) || isDate(token) || isLabel(token),
+  );
+  return readCell(cellsBelow[isHeaderRemainder ? 1 : 0]);
+}
+
+/** Returns the texts that may be the value of `label`, the likeliest first. */
+export function listValueTexts(label) {
+  const { cell, row } = label;
+  const following = getTokensAfter(label).filter((token) => token.cell === cell);
+  const [suffix] = LABEL_SUFFIX_PATTERN.exec(row.line.slice(label.end, cell.end));
+  const valueStart = label.end + suffix.length;
+  const valueTokens = following.filter(({ start }) => start >= valueStart);
+  const textInCell = readUntilCaption(valueTokens, valueStart);
+  if (isProse(cell) || valueTokens.some(isLabel)) return [textInCell];
+
+  const [previousCell, nextCell] = [row.cells[cell.index - 1], row.cells[cell.index + 1]];
+  const sharesCell = cell.tokens.some((token) => token.index < label.index && isFieldLabel(token));
+  const hasColon = row.line.slice(label.end, nextCell?.start ?? cell.end + 2).includes(':');
+  const isInHeaderRow =
+    !hasColon &&
+    previousCell &&
+    isCaptionCell(previousCell) &&
+    !/[\d:]/.test(getCellText(previousCell)) &&
+    !previousCell.tokens.some(isWord);
+  const [beside, below] = [readCell(nextCell), sharesCell ? '' : readBelow(label)];
+  return isInHeaderRow ? [textInCell, below] : [textInCell, beside, below];
+}

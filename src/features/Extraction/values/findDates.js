@@ -1,0 +1,79 @@
+import moment from 'moment';
+
+import { foldText, repairDigits } from '../text/ocrConfusions';
+import { parseNumberWords } from '../vocabulary/numberWords';
+import { DATE_PATTERNS } from './datePatterns';
+
+const MONTH_KEYS = moment.localeData('en').monthsShort().map(foldText);
+
+const readNumber = (text) =>
+  String(parseNumberWords(text) || repairDigits(text.replace(' ', ''))).padStart(2, '0');
+
+const readMonthName = (name) => String(MONTH_KEYS.indexOf(foldText(name).slice(0, 3)) + 1);
+
+/** Returns `YYYY-MM-DD`, or `null` if no such date exists. No `day` means the month's last day. */
+function parseDate(year, month, day) {
+  const text = [year, month, day ?? '1'].map(readNumber).join('-');
+  const date = moment.utc(text, year.length === 2 ? 'YY-MM-DD' : 'YYYY-MM-DD', true);
+  if (!date.isValid()) return null;
+  return (day ? date : date.endOf('month')).format('YYYY-MM-DD');
+}
+
+function listReadings({ year, month, monthName, day, first, second }) {
+  if (!first) {
+    const date = parseDate(year, month ?? readMonthName(monthName), day);
+    return { dayFirst: date, monthFirst: date, yearFirst: date };
+  }
+  const dayFirst = parseDate(year, second, first);
+  return {
+    dayFirst,
+    monthFirst: parseDate(year, first, second),
+    yearFirst: year.length === 2 && first.length === 2 ? parseDate(first, second, year) : dayFirst,
+  };
+}
+
+/** Detects a one-digit day whose other digit OCR split off, misread or dropped. */
+function hasDamagedDay({ input, index }, { first, day, month }) {
+  if ((first ?? day)?.length !== 1) return false;
+  if (month) return /^[0o]/i.test(month);
+  return /(?:(?:^|[ :])[0-3] |[^\w :(,.-])$/.test(input.slice(Math.max(0, index - 3), index));
+}
+
+function createToken(match, { parts: partNames, isTentative = false }) {
+  const parts = Object.fromEntries(partNames.map((name, index) => [name, match[index + 1]]));
+  const readings = hasDamagedDay(match, parts) ? {} : listReadings(parts);
+  if (isTentative && !readings.dayFirst && !readings.monthFirst) return null;
+  return {
+    kind: 'date',
+    start: match.index,
+    end: match.index + match[0].length,
+    readings,
+    isTentative,
+    isMonthOnly: partNames.length === 2,
+  };
+}
+
+/**
+ * Returns the dates in `line`, left to right. `readings` holds the value of a date under each
+ * order of its parts: `dayFirst`, `monthFirst` and `yearFirst`.
+ */
+export function findDates(line) {
+  if (!/\d/.test(line)) return [];
+  const searches = DATE_PATTERNS.map((spelling) => ({ spelling, match: undefined }));
+  const tokens = [];
+  let position = 0;
+  for (;;) {
+    let earliest = null;
+    for (const search of searches) {
+      if (search.match === undefined || search.match?.index < position) {
+        search.spelling.pattern.lastIndex = position;
+        search.match = search.spelling.pattern.exec(line);
+      }
+      if (search.match && !(earliest?.match.index <= search.match.index)) earliest = search;
+    }
+    if (!earliest) return tokens;
+    const token = createToken(earliest.match, earliest.spelling);
+    if (token) tokens.push(token);
+    position = token?.end ?? earliest.match.index + 1;
+  }
+}
