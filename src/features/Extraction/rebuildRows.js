@@ -9,7 +9,7 @@ const MAX_ROW_LENGTH = 400;
 function groupIntoRows(boxes) {
   const medianHeight = getMedian(boxes.map(({ height }) => height));
   const rows = [];
-  for (const box of [...boxes].sort((first, second) => first.centerY - second.centerY)) {
+  for (const box of boxes) {
     const row = rows.at(-1);
     const anchor = row?.[Math.floor(row.length / 2)];
     const rowHeight = anchor && Math.max(Math.min(box.height, anchor.height), medianHeight);
@@ -27,6 +27,14 @@ const measureGap = (previous, box) =>
   ((box.left - previous.right) * (previous.text.length + box.text.length)) /
   (previous.right - previous.left + box.right - box.left);
 
+// Fragments of a PDF word have one font size. The boxes of two OCR words may touch, but differ.
+const isSameTextRun = (previous, box) =>
+  Math.abs(box.height - previous.height) + Math.abs(box.centerY - previous.centerY) < 0.01 &&
+  !/\s/.test(previous.text.at(-1) + box.text[0]);
+
+// pdf.js returns widely tracked text with a space after each character.
+const removeTracking = (text) => (/^\S(?: \S)+$/.test(text) ? text.replace(/ /g, '') : text);
+
 function renderRow(row, getColumnIndex) {
   let line = '';
   row.forEach((box, index) => {
@@ -35,10 +43,10 @@ function renderRow(row, getColumnIndex) {
     const gap = previous ? measureGap(previous, box) : Infinity;
     if (gap >= MIN_COLUMN_GAP) {
       line = (previous ? `${line}  ` : '').padEnd(getColumnIndex(box));
-    } else if (gap >= MIN_WORD_GAP || /\s$/.test(previous.text) || /^\s/.test(box.text)) {
+    } else if (gap >= MIN_WORD_GAP || !isSameTextRun(previous, box)) {
       line += ' ';
     }
-    line += box.text.trim();
+    line += removeTracking(box.text.trim());
   });
   return line;
 }

@@ -8,12 +8,16 @@ import {
   getTokensBefore,
   hasRole,
   isDateLabel,
+  isLowercaseWord,
+  isProse,
   isSubject,
 } from '../text/navigation';
 import { RANKS } from './rankPeriod';
 import { spansStandardTerm } from './terms';
 
 const TERM_ROLES = ['period', 'validity', 'expiry', 'start'];
+
+const LIMIT_PATTERN = /^(?:within|than|exceed|exceeding|least)$/i;
 
 const createPeriod = (properties) => ({ rank: RANKS.weak, cueCount: 0, ...properties });
 
@@ -39,16 +43,23 @@ function isTerm(duration, start, type) {
   const termLabel = hasRole(label, ...TERM_ROLES) ? label : undefined;
   const [previous, next] = [findSignificantBefore(duration), findSignificantAfter(duration)];
   const { isForeign, isDoubtful, isOwn } = describeOwner(duration, termLabel, type);
-  if (isForeign || (hasRole(next, 'unrelated') && next.cell === duration.cell)) return false;
+  const isLimit =
+    LIMIT_PATTERN.test(previous?.text ?? '') ||
+    (next?.cell === duration.cell && (hasRole(next, 'unrelated') || /^notice/i.test(next.text)));
+  if (isForeign || isLimit) return false;
 
+  if (duration.isFormField) return true;
   const followsFor = /^for$/i.test(getTokensBefore(duration)[0]?.text ?? '');
   const adjoinsStart = previous === start.token || (next !== undefined && next === start.label);
-  if (adjoinsStart) return !/^within$/i.test(previous?.text ?? '');
-  if (termLabel) return isOwn || !isDoubtful;
+  if (adjoinsStart) return true;
+  const isNearStart = Math.abs(duration.row.index - start.token.row.index) <= 3;
+  if (termLabel) return isOwn || (!isDoubtful && (isNearStart || !isProse(termLabel.cell)));
   const namesCover = (token) => isSubject(token) && hasRole(token, type, 'document');
-  const isNearStart = Math.abs(duration.row.index - start.token.row.index) <= 2;
+
   const precedesStartLabel = isDateLabel(next) && hasRole(next, 'from', 'start');
-  return isNearStart && ((followsFor && (isOwn || precedesStartLabel)) || namesCover(next));
+  if (namesCover(next) && next.cell === duration.cell)
+    return isNearStart || !duration.cell.tokens.some(isLowercaseWord);
+  return isNearStart && followsFor && (isOwn || precedesStartLabel);
 }
 
 /** Returns a `{start, duration}` period for each duration that states the document's term. */
@@ -56,11 +67,19 @@ export function listDurationPeriods(tokens, mentions, type) {
   const start =
     findOwnMention(mentions, ['start', 'from', 'period']) ??
     mentions.find((mention) => hasRole(mention, 'start', 'from') && !mention.isForeign) ??
-    findOwnMention(mentions, ['issue']);
+    findOwnMention(mentions, mentions.length === 1 ? ['issue', 'unspecified'] : ['issue']);
   if (!start) return [];
   return tokens
     .filter((token) => token.kind === 'duration' && token.count > 0 && isTerm(token, start, type))
     .map((duration) => createPeriod({ start, duration }));
+}
+
+/** Returns the labels with one of `roles` for which no date was found. */
+export function listDetachedLabels(tokens, mentions, ...roles) {
+  const assignedCells = new Set(mentions.map(({ label }) => label?.cell));
+  return tokens.filter(
+    (token) => hasRole(token, ...roles) && !assignedCells.has(token.cell) && !isProse(token.cell),
+  );
 }
 
 /**
@@ -68,11 +87,7 @@ export function listDurationPeriods(tokens, mentions, type) {
  * separated from its value.
  */
 export function listDetachedPeriods(tokens, mentions) {
-  const assignedLabels = new Set(mentions.map(({ label }) => label));
-  const hasDetachedLabel = tokens.some(
-    (token) =>
-      hasRole(token, 'expiry', 'period') && !assignedLabels.has(token) && isOpenLabel(token),
-  );
+  const hasDetachedLabel = listDetachedLabels(tokens, mentions, 'expiry', 'period').length > 0;
   const candidates = mentions.filter(
     (mention) =>
       !mention.isForeign &&

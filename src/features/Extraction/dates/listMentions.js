@@ -2,10 +2,12 @@ import { assignDateLabels } from '../labels/assignDateLabels';
 import { describeOwner } from '../labels/describeOwner';
 import { getTokensBefore, isWord } from '../text/navigation';
 
-// `1? March 2027` is a date with an unreadable day, not a month.
-function followsUnreadableDay(token) {
+/** Tells whether a month and year are what remains of a misread date, as in `1? March 2027`. */
+function isDateRemainder(token, type) {
   const [previous] = getTokensBefore(token);
-  return isWord(previous) && previous.cell === token.cell && previous.text.length <= 4;
+  const followsDay = isWord(previous) && previous.cell === token.cell && previous.text.length <= 4;
+  const needsDay = type === 'insurance' || type === 'fitness';
+  return followsDay || (needsDay && token.isTentative && !/\d{4}$/.test(token.text));
 }
 
 /**
@@ -17,6 +19,6 @@ export const listMentions = (tokens, type) =>
     token,
     label,
     role: label?.role,
-    readings: token.isMonthOnly && followsUnreadableDay(token) ? {} : token.readings,
+    readings: token.isMonthOnly && isDateRemainder(token, type) ? {} : token.readings,
     ...describeOwner(token, label, type),
   }));

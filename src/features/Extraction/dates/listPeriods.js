@@ -2,7 +2,6 @@ import {
   findSignificantAfter,
   findSignificantBefore,
   hasRole,
-  isDateLabel,
   measureOverlap,
 } from '../text/navigation';
 import { spansStandardTerm } from './terms';
@@ -18,12 +17,17 @@ const getRowDistance = (first, second) => Math.abs(first.token.row.index - secon
 function isRange(start, end) {
   const next = findSignificantAfter(start.token);
   if (next && next === end.label) return hasRole(end, 'to', 'until');
-  if (end.label && end.label !== start.label) return false;
+  if (end.label && (end.label !== start.label || end.label.row === end.token.row)) return false;
 
   const { row, cell } = start.token;
   const gap = row.line.slice(start.token.end, next?.start ?? cell.end + 3);
   const hasDash = /-/.test(gap);
-  if (next === end.token) return hasDash || hasRole(start, 'period', 'validity', 'from');
+  if (next === end.token) {
+    const sharesLabel = start.label?.row === row || spansStandardTerm(start, end);
+    return hasDash || (sharesLabel && hasRole(start, 'period', 'validity', 'from'));
+  }
+  // The preposition may be misread, as `10` for `to`.
+  if (end.token.cell === cell) return spansStandardTerm(start, end);
   const isDirectlyBelow =
     end.token.row === row.next &&
     findSignificantBefore(end.token)?.cell !== end.token.cell &&

@@ -1,4 +1,4 @@
-import { getRowsAbove, hasRole, isDateLabel, isProse } from '../text/navigation';
+import { getRowsAbove, hasRole, isDateLabel, isProse, isWord } from '../text/navigation';
 import { spansStandardTerm } from './terms';
 
 export const RANKS = { rejected: 0, weak: 1, likely: 2, explicit: 3 };
@@ -39,7 +39,8 @@ function rankLabel({ start, end }, type) {
     case 'validity':
       return /validity/i.test(end.label.text) ? RANKS.likely : RANKS.rejected;
     case 'until':
-      return end.isOwn || followsPeriodLabel(end) ? RANKS.likely : RANKS.rejected;
+      if (end.isOwn || followsPeriodLabel(end)) return RANKS.likely;
+      return end.label.cell.tokens.some(isWord) ? RANKS.rejected : RANKS.weak;
     default:
       return followsPeriodLabel(end) ? RANKS.likely : RANKS.rejected;
   }
@@ -55,11 +56,14 @@ export function rankPeriod(period, type) {
   const captions = isRange ? [start, ...(end.label ? [end] : [])] : [end];
   const isOwn = captions.some((mention) => mention.isOwn);
   const isStandard = spansStandardTerm(start, end);
-  const sharesForeignStart = start?.isForeign && !isOwn && start.token.cell === end.token.cell;
+  const sharesForeignStart = start?.isForeign && !isOwn && start.label?.row === end.token.row;
 
   let rank = isRange ? rankRange(period, isOwn) : rankLabel(period, type);
   if (captions.some((mention) => mention.isSecondary)) rank = Math.min(rank, RANKS.likely);
-  if (captions[0].isDoubtful) rank -= isOwn ? 1 : isStandard ? 2 : RANKS.explicit;
+  if (captions[0].isDoubtful)
+    rank -= isOwn ? 1 : isStandard || hasRole(start, 'start') ? 2 : RANKS.explicit;
+  if (captions[0].isQualified && !isOwn)
+    rank = Math.min(rank, isStandard ? RANKS.likely : RANKS.weak);
   if (captions.some((mention) => mention.isForeign) || sharesForeignStart) rank = RANKS.rejected;
 
   return { ...period, rank, cueCount: [isOwn, start, isStandard].filter(Boolean).length };

@@ -1,21 +1,35 @@
 import { findExpiryTime } from './findExpiryTime';
-import { findOwnMention, listDetachedPeriods, listDurationPeriods } from './inferPeriods';
+import {
+  findOwnMention,
+  listDetachedLabels,
+  listDetachedPeriods,
+  listDurationPeriods,
+} from './inferPeriods';
 import { listMentions } from './listMentions';
 import { listPeriods } from './listPeriods';
 import { rankPeriod, RANKS } from './rankPeriod';
 import { resolveDateOrder } from './resolveDateOrder';
 import { isPlausibleDate, keepHighest, readPeriod, selectPeriods } from './selectPeriods';
+import { spansStandardTerm } from './terms';
 
 const NO_DATES = { issueDate: null, expiryDate: null };
 
-/** Returns the periods with the best evidence: a printed end, else a duration, else a bare pair. */
+/** Returns the periods with the best evidence: a labelled end, else a duration, else a guess. */
 function listBestPeriods(tokens, mentions, type) {
-  const printedPeriods = listPeriods(mentions)
+  const rankedPeriods = listPeriods(mentions)
     .map((period) => rankPeriod(period, type))
     .filter(({ rank }) => rank > RANKS.rejected);
-  if (printedPeriods.length > 0) return keepHighest(printedPeriods, ({ rank }) => rank);
+  const printedPeriods = keepHighest(rankedPeriods, ({ rank }) => rank);
+  if (printedPeriods[0]?.rank > RANKS.weak) return printedPeriods;
+
   const durationPeriods = listDurationPeriods(tokens, mentions, type);
-  return durationPeriods.length > 0 ? durationPeriods : listDetachedPeriods(tokens, mentions);
+  if (durationPeriods.length > 0) return durationPeriods;
+  // An expiry label with no date means that the true expiry was not read.
+  const isExpiryUnread = listDetachedLabels(tokens, mentions, 'expiry').length > 0;
+  const weakPeriods = printedPeriods.filter(
+    ({ start, end }) => !isExpiryUnread || spansStandardTerm(start, end),
+  );
+  return weakPeriods.length > 0 ? weakPeriods : listDetachedPeriods(tokens, mentions);
 }
 
 /** For insurance the issue date is the start of cover, not the day that the paper was issued. */

@@ -1,11 +1,15 @@
-import { DAY_FIRST_MARKERS, MONTH_FIRST_MARKERS } from '../vocabulary/regions';
+import { AMERICAN_TERMS, DAY_FIRST_MARKERS, MONTH_FIRST_MARKERS } from '../vocabulary/regions';
 import { countWholeMonths, DATE_ORDERS, isStandardTerm } from './terms';
 
+const [DAY, MONTH, YEAR] = ['(?:dd|day)', '(?:mm|month|mo)', '(?:yy|year|yr)'];
+// OCR reads a slash as `I`.
+const createLegend = (...parts) => new RegExp(`\\b${parts.join('[ /.i-]{0,4}')}`, 'i');
 const LEGENDS = {
-  dayFirst: /\b(?:dd[ /.-]{0,3}mm[ /.-]{0,3}yy|day[ /]{1,4}mo(?:nth)?\.?[ /]{1,4}y(?:ea)?r)/i,
-  monthFirst: /\b(?:mm[ /.-]{0,3}dd[ /.-]{0,3}yy|mo(?:nth)?\.?[ /]{1,4}day[ /]{1,4}y(?:ea)?r)/i,
-  yearFirst: /\b(?:yy[ /.-]{0,3}mm[ /.-]{0,3}dd|y(?:ea)?r\.?[ /]{1,4}mo(?:nth)?\.?[ /]{1,4}day)/i,
+  dayFirst: createLegend(DAY, MONTH, YEAR),
+  monthFirst: createLegend(MONTH, DAY, YEAR),
+  yearFirst: createLegend(YEAR, MONTH, DAY),
 };
+const MIN_AMERICAN_TERM_COUNT = 3;
 
 /** Returns the order that satisfies `predicate`, or `undefined` if none or both do. */
 function findOnlyOrder(predicate) {
@@ -27,6 +31,9 @@ const findLegendOrder = (text) =>
 
 function inferOrder(text, { start, end }) {
   const hasMarker = (markers) => markers.some((marker) => marker.test(text));
+  const isAmerican =
+    hasMarker(MONTH_FIRST_MARKERS) ||
+    AMERICAN_TERMS.filter((term) => term.test(text)).length >= MIN_AMERICAN_TERM_COUNT;
   const findTermOrder = (isTerm) =>
     findOnlyOrder((order) => isTerm(start?.readings[order], end?.readings[order]));
 
@@ -34,7 +41,7 @@ function inferOrder(text, { start, end }) {
     findTermOrder((startDate, endDate) => countWholeMonths(startDate, endDate) === 12) ??
     // Six months in one order is six days in the other, which a cover note can last.
     (hasMarker(DAY_FIRST_MARKERS) ? 'dayFirst' : findTermOrder(isStandardTerm)) ??
-    (hasMarker(MONTH_FIRST_MARKERS) ? 'monthFirst' : 'dayFirst')
+    (isAmerican ? 'monthFirst' : 'dayFirst')
   );
 }
 

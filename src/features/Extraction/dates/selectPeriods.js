@@ -1,13 +1,20 @@
 import { compareStrings } from '../../../utils/collections';
 import { addDays, countDaysBetween } from '../../../utils/jamaicaTime';
-import { getLastDay } from './terms';
+import { getLastDay, spansStandardTerm } from './terms';
 
 const MAX_PAST_DAY_COUNT = 50 * 366;
 const MAX_FUTURE_DAY_COUNT = 20 * 366;
 
+// A document that pads `01/04/2026` does not print `3/03/2027`: OCR dropped a digit.
+const hasDroppedDigit = (start, end) =>
+  /^0\d[/.-]/.test(start.token.text) &&
+  /^\d[/.-]\d\d/.test(end.token.text) &&
+  !spansStandardTerm(start, end);
+
 /** Returns the `startDate` and `endDate` of `period` when its numeric dates are read in `order`. */
 export function readPeriod({ start, end, duration }, order) {
   const startDate = (start && !start.token.isMonthOnly && start.readings[order]) || null;
+  if (start && end && hasDroppedDigit(start, end)) return { startDate, endDate: null };
   const endDate = duration ? startDate && getLastDay(startDate, duration) : end?.readings[order];
   return { startDate, endDate: endDate ?? null };
 }

@@ -1,6 +1,7 @@
 import {
   findAlignedCell,
   getCellText,
+  getRowsAbove,
   getRowsBelow,
   getTokensAfter,
   hasRole,
@@ -15,6 +16,8 @@ import {
 // `Registration Number of the Vehicle`, `Chassis No. (VIN)`
 const LABEL_SUFFIX_PATTERN =
   /^(?:[ .]*(?:of (?:the )?(?:insured |motor )?(?:vehicle|car)s?\b|\([^)]{0,30}\)?))*[\s.:;#=)-]*/i;
+
+const MAX_BLOCK_ROW_COUNT = 12;
 
 /** Tells whether `token` starts the next caption. `TO` in the plate `1234 TO` does not. */
 const startsCaption = (token) =>
@@ -36,7 +39,27 @@ function readUntilCaption(tokens, start) {
 const readCell = (cell) =>
   cell && !isCaptionCell(cell) ? readUntilCaption(cell.tokens, cell.start) : '';
 
+const isCaptionRow = ({ cells }) =>
+  cells.length === 1 &&
+  isCaptionCell(cells[0]) &&
+  !cells[0].tokens.some((token) => isWord(token) || isDate(token));
+
+/** Reads a block of captions that is followed by a block of values, in the same order. */
+function readFromBlock(rowsAbove, rowsBelow, row) {
+  const captionCount = rowsAbove.length + 1 + rowsBelow.length;
+  const valueRows = getRowsBelow(rowsBelow.at(-1) ?? row, captionCount);
+  const isComplete = valueRows.length === captionCount && !valueRows.some(isCaptionRow);
+  return isComplete ? readCell(valueRows[rowsAbove.length].cells[0]) : '';
+}
+
 function readBelow({ cell, row }) {
+  const [rowsAbove, rowsBelow] = [getRowsAbove, getRowsBelow].map((getRows) =>
+    takeUntil(getRows(row, MAX_BLOCK_ROW_COUNT), (other) => !isCaptionRow(other)),
+  );
+  if (isCaptionRow(row) && rowsAbove.length + rowsBelow.length > 0) {
+    return readFromBlock(rowsAbove, rowsBelow, row);
+  }
+
   const cellsBelow = getRowsBelow(row, 2).map((rowBelow) => findAlignedCell(cell, rowBelow));
   // The first row may hold only the second line of a wrapped header.
   const isHeaderRemainder = !row.next?.tokens.some(

@@ -49,7 +49,7 @@ export function parseChassisNo(text) {
 export function parseMvId(text) {
   const [code] = /^[a-z\d-]{4,20}\b/i.exec(text) ?? [''];
   if (!/\d/.test(code)) return null;
-  return /^\d+$/.test(repairDigits(code)) ? repairDigits(code) : code;
+  return /^[\doil][\doqdilzsb]+$/i.test(code) ? repairDigits(code) : code;
 }
 
 export function parseYear(text, today) {

@@ -1,4 +1,10 @@
-import { findAlignedCell, getCellText, hasRole, isFieldLabel } from '../text/navigation';
+import {
+  getCellText,
+  getRowsBelow,
+  hasRole,
+  isFieldLabel,
+  isLowercaseWord,
+} from '../text/navigation';
 import { listValueTexts } from './listValueTexts';
 import {
   parseCertificateNo,
@@ -25,19 +31,27 @@ function getFieldRole(token) {
   return /^(?:vehicle|car)$/i.test(token.text) ? 'description' : undefined;
 }
 
-/** Returns the row under a header whose columns are only one space apart. */
-function listTextsUnderHeader(label) {
-  const isHeader = label.cell.tokens.filter(isFieldLabel).length > 1;
-  const cell = isHeader && label.row.next && findAlignedCell(label.cell, label.row.next);
-  return cell && !cell.tokens.some(isFieldLabel) ? [getCellText(cell)] : [];
+/** Returns the text of each cell from the row of `label` to the end of a short table under it. */
+const listNearbyTexts = ({ row }) =>
+  [row, ...getRowsBelow(row, 2)].flatMap(({ cells }) => cells.map(getCellText));
+
+// A VIN and `2015 TOYOTA AXIO` are recognisable even where columns are only one space apart.
+const findVin = (text) => VIN_PATTERN.exec(text)?.[0];
+
+function findDatedDescription(text, today) {
+  const description = parseDescription(text, today);
+  return description?.year ? description : null;
 }
 
 /** Returns the certificate number and the vehicle's details from a parsed text. */
 export function readLabelledFields({ tokens }, today) {
   const labels = tokens.filter((token) => {
     const qualifiers = token.row.tokens.slice(Math.max(0, token.index - 2), token.index);
-    const isPrevious = (other) => other.cell === token.cell && hasRole(other, 'previous');
-    return getFieldRole(token) && !qualifiers.some(isPrevious);
+    const disqualifies = (other) =>
+      other.cell === token.cell &&
+      (hasRole(other, 'previous') ||
+        (isLowercaseWord(other) && /^[a-z]/.test(token.text) && !token.gapAfter.includes(':')));
+    return getFieldRole(token) && !qualifiers.some(disqualifies);
   });
 
   function readField(role, parseValue, listTexts = listValueTexts) {
@@ -53,14 +67,13 @@ export function readLabelledFields({ tokens }, today) {
   const description =
     readField('description', parseDescription) ??
     readField('make', parseDescription) ??
-    readField('description', parseDescription, listTextsUnderHeader);
+    readField('description', findDatedDescription, listNearbyTexts);
 
   return {
     certificateNo: readField('certificateNo', parseCertificateNo),
     plate: readField('plate', parsePlate),
     chassisNo:
-      readField('chassisNo', parseChassisNo) ??
-      readField('chassisNo', (text) => VIN_PATTERN.exec(text)?.[0], listTextsUnderHeader),
+      readField('chassisNo', parseChassisNo) ?? readField('chassisNo', findVin, listNearbyTexts),
     mvId: readField('mvId', parseMvId),
     make:
       readField('make', parseKnownMake) ?? description?.make ?? readField('make', parseUnknownMake),

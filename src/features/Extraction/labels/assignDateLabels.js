@@ -1,12 +1,19 @@
-import { isDate } from '../text/navigation';
+import { findSignificantBefore, isDate } from '../text/navigation';
 import { findLabelAbove } from './findLabelAbove';
 import { findLabelBeside } from './findLabelBeside';
+import { getColumnTitleSubjects } from './findSubjects';
 import { isOpenLabel } from './isOpenLabel';
 import { matchLabelRuns } from './matchLabelRuns';
 
 /** Tells whether a date follows `label` inside its own cell. */
 const precedesDate = (label) =>
   label.cell.tokens.some((token) => isDate(token) && token.index > label.index);
+
+/** In a table with titled columns, the label at the left applies to each date in the row. */
+const findRowLabel = (date, labelByDate) =>
+  getColumnTitleSubjects(date).length > 0
+    ? labelByDate.get(findSignificantBefore(date))
+    : undefined;
 
 /** Returns a map from each date token to its label token, or to `undefined` if it has none. */
 export function assignDateLabels(tokens) {
@@ -24,9 +31,11 @@ export function assignDateLabels(tokens) {
   });
   const isAvailable = (token) => availableLabels.has(token);
 
-  for (const date of dates) {
-    if (!labelByDate.get(date))
-      labelByDate.set(date, findLabelAbove(date, labelByDate, isAvailable));
+  for (const date of dates.filter((token) => !labelByDate.get(token))) {
+    labelByDate.set(
+      date,
+      findLabelAbove(date, labelByDate, isAvailable) ?? findRowLabel(date, labelByDate),
+    );
   }
   return labelByDate;
 }

@@ -49,7 +49,8 @@ function findLabelInColumn(date, labelByDate, isAvailable) {
   let unknownCellCount = 0;
   for (const row of getRowsAbove(date.row, MAX_ROW_DISTANCE)) {
     const cell = findAlignedCell(date.cell, row);
-    if (!cell) continue;
+    const isSpeck = cell && cell.end - cell.start === 1 && !date.isMonthOnly;
+    if (!cell || isSpeck) continue;
     if (cell.tokens.some(isAvailable)) {
       const label = resolveHeaderCell(cell, isAvailable);
       return unknownCellCount > 0 && isPreposition(label) ? undefined : label;
@@ -77,6 +78,28 @@ function findWrappedLabel(date, isAvailable) {
   return nextToken && !isSubject(nextToken) ? undefined : label;
 }
 
+/** Returns a label whose last words wrap into the cell to the left of `date`. */
+function findLabelOverRemainder({ cell, row }, isAvailable) {
+  const remainder = row.cells[cell.index - 1];
+  const isRemainder = remainder?.tokens.every(
+    (token) => isSubject(token) || token.kind === 'filler',
+  );
+  if (!isRemainder || !row.previous || row.previous.tokens.some(isDate)) return undefined;
+  return findAlignedCell(remainder, row.previous)?.tokens.findLast(isAvailable);
+}
+
+/** Detects `date, label, date, label` down a column, where captions may be under their values. */
+function isCaptionUnderValue(date, label, labelByDate, isAvailable) {
+  const dateAbove = label.row.previous?.tokens.find(isDate);
+  const labelBelow = date.row.next?.tokens.find(isAvailable);
+  return (
+    dateAbove?.cell.tokens.length === 1 &&
+    !labelByDate.get(dateAbove) &&
+    hasRole(labelBelow, 'start', 'issue', 'expiry') &&
+    !labelBelow.row.next?.tokens.some(isDate)
+  );
+}
+
 /**
  * Returns the label of `date` in an earlier row, or `undefined`.
  *
@@ -85,5 +108,9 @@ function findWrappedLabel(date, isAvailable) {
  */
 export function findLabelAbove(date, labelByDate, isAvailable) {
   if (hasOwnCaption(date)) return undefined;
-  return findLabelInColumn(date, labelByDate, isAvailable) ?? findWrappedLabel(date, isAvailable);
+  const label =
+    findLabelInColumn(date, labelByDate, isAvailable) ??
+    findWrappedLabel(date, isAvailable) ??
+    findLabelOverRemainder(date, isAvailable);
+  return label && isCaptionUnderValue(date, label, labelByDate, isAvailable) ? undefined : label;
 }

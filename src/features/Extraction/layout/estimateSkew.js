@@ -1,8 +1,10 @@
 import { getMedian } from './getQuantile';
 
-const DEGREE = Math.PI / 180;
+export const DEGREE = Math.PI / 180;
 const SEARCH_STEP = 0.1 * DEGREE;
-const SEARCH_STEP_COUNT = 25;
+const SEARCH_STEP_COUNT = 50;
+const LEVEL_TOLERANCE = 0.001 * DEGREE;
+const LEVEL_PREFERENCE = 1.05;
 const MIN_WORD_PAIR_COUNT = 3;
 // Bounds each scan over items sorted by y, which keeps the scans linear.
 const MAX_NEIGHBOR_COUNT = 40;
@@ -45,13 +47,13 @@ function scoreAlignment(centers, angle, tolerance) {
 // Adjacent words give a coarse angle, because ascenders and descenders shift their centres. A
 // projection search refines it; alone, that search can align a row with its neighbour.
 function estimateFromFrames(frames) {
-  const pairAngles = getWordPairAngles(frames);
-  const coarseAngle = pairAngles.length < MIN_WORD_PAIR_COUNT ? 0 : getMedian(pairAngles);
-  if (Math.abs(coarseAngle) < SEARCH_STEP / 100) return 0;
+  const pairAngles = getWordPairAngles(frames).filter((angle) => Math.abs(angle) > LEVEL_TOLERANCE);
+  if (pairAngles.length < MIN_WORD_PAIR_COUNT) return 0;
 
+  const coarseAngle = getMedian(pairAngles);
   const centers = frames.map(getCenter);
   const tolerance = getMedian(frames.map(({ height }) => height)) / 2;
-  let best = { angle: coarseAngle, score: 0 };
+  let best = { angle: 0, score: scoreAlignment(centers, 0, tolerance) * LEVEL_PREFERENCE };
   for (let step = -SEARCH_STEP_COUNT; step <= SEARCH_STEP_COUNT; step += 1) {
     const angle = coarseAngle + step * SEARCH_STEP;
     const score = scoreAlignment(centers, angle, tolerance);
@@ -60,11 +62,13 @@ function estimateFromFrames(frames) {
   return best.angle;
 }
 
+export const hasCornerPoints = ({ cornerPoints }) => cornerPoints?.length === 4;
+
+export const getEdgeAngle = ({ cornerPoints: [topLeft, topRight] }) => getAngle(topLeft, topRight);
+
 /** Returns the clockwise angle of the page's text, in radians. */
 export function estimateSkew(items) {
-  const edgeAngles = items
-    .filter(({ cornerPoints }) => cornerPoints?.length === 4)
-    .map(({ cornerPoints: [topLeft, topRight] }) => getAngle(topLeft, topRight));
+  const edgeAngles = items.filter(hasCornerPoints).map(getEdgeAngle);
   return edgeAngles.length > 0
     ? getMedian(edgeAngles)
     : estimateFromFrames(items.map(({ frame }) => frame));

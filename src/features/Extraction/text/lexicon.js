@@ -9,6 +9,8 @@ import { foldText } from './ocrConfusions';
 const KEYWORDS = splitPhrases(`expiry, expires, expiration, effective, commencement, insurance,
   certificate, registration, chassis, previous, licence, period, policy, issued, number`);
 
+const MISREAD_DATE_KEYS = splitPhrases('dale, dato, datc, dafe, dote, oate').map(foldText);
+
 const listEntries = (phrases, entry) => phrases.map((phrase) => ({ phrase, entry }));
 const listRoleEntries = (kind, phrasesByRole) =>
   Object.entries(phrasesByRole).flatMap(([role, phrases]) => listEntries(phrases, { kind, role }));
@@ -39,6 +41,7 @@ export function getWordKey(word) {
   if (word === '#') return 'no';
   if (!/[a-z]/i.test(word)) return word;
   const key = foldText(word);
+  if (MISREAD_DATE_KEYS.includes(key)) return 'date';
   if (key.length < 5 || ENTRY_BY_KEY.has(key)) return key;
   return KEYWORD_PATTERNS.find(({ pattern }) => pattern.test(key))?.key ?? key;
 }

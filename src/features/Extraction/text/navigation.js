@@ -19,6 +19,9 @@ export const endsSentence = (token) =>
 
 export const isProse = (cell) => cell.tokens.filter(isLowercaseWord).length > 3;
 
+export const hasOnlySubjects = ({ tokens }) =>
+  tokens.some(isSubject) && tokens.every((token) => isSubject(token) || token.kind === 'filler');
+
 export const getCellText = ({ row, start, end }) => row.line.slice(start, end);
 
 /** Returns the tokens to the left of `token` in its row, nearest first. */

@@ -2,6 +2,11 @@ const TAB_WIDTH = 8;
 
 const replaceWithSpaces = (match) => ' '.repeat(match.length);
 
+// `0 5/1 2/2 0 2 7`. If only the first digit is detached, it may be a number of its own.
+const SPACED_DATE_PATTERN = /(?<![\d/-])\d ?\d ?([/-]) ?\d ?\d ?\1 ?2 ?0 ?\d ?\d(?![\d:./-])/g;
+const closeSpacedDate = (date) =>
+  /\d \d/.test(date.slice(2).replace(/20 \d\d$/, '')) ? date.replace(/ /g, '') : date;
+
 function expandTabs(line) {
   return line.split('\t').reduce((expanded, part) => {
     const paddedLength = Math.ceil((expanded.length + 2) / TAB_WIDTH) * TAB_WIDTH;
@@ -23,6 +28,7 @@ export const normalizeLines = (text) =>
     .replace(/(?<=\d[/.-]?)\|(?=[/.-]\d|\d[/.-]\d{4})|(?<=[/.-]\d)\|(?=[/.-])/g, '1')
     .replace(/ \| /g, replaceWithSpaces)
     .replace(/\|/g, '  ')
+    .replace(SPACED_DATE_PATTERN, closeSpacedDate)
     .split(/\r\n|[\n\r\f\v\u0085\u2028\u2029]/)
     .map((line) => expandTabs(line).trimEnd())
     .filter((line) => line !== '');

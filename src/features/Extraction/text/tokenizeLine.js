@@ -1,9 +1,10 @@
 import { findDates } from '../values/findDates';
-import { findDurations } from '../values/findDurations';
+import { findDayCounts, findDurations } from '../values/findDurations';
 import { findTimes } from '../values/findTimes';
 import { findEntry, getWordKey, isKeyPrefix } from './lexicon';
 
-const WORD_PATTERN = /[a-z\d]+(?:['!][a-z]+){0,3}|#/gi;
+// The first alternative splits words that lost their space: `ExpiryDate`.
+const WORD_PATTERN = /[A-Z]?[a-z]{2,}(?=[A-Z][a-z])|[A-Za-z\d]+(?:['!][A-Za-z]+){0,3}|#/g;
 const MASK_CHARACTER = '\0';
 const WORD_GAP_PATTERN = /^(?:[.,]? ?| ?[/&(-] ?|\. ?\/ ?)$/;
 // Justified text stretches the spaces inside a label.
@@ -59,7 +60,7 @@ function findPhrases(line) {
  */
 export function tokenizeLine(line) {
   let remainder = line;
-  return [findDates, findTimes, findDurations, findPhrases]
+  return [findDates, findTimes, findDayCounts, findDurations, findPhrases]
     .flatMap((findTokens) => {
       const tokens = findTokens(remainder);
       remainder = maskTokens(remainder, tokens);

@@ -1,16 +1,35 @@
 import { ORDINAL_SOURCE } from '../vocabulary/numberWords';
+import { splitPhrases } from '../vocabulary/splitPhrases';
 
-const MONTH_NAMES = `jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|\
-sep(?:tember|t)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?`;
-const MISREAD_LETTERS = { o: '[o0]', l: '[l1i]', i: '[l1i]', s: '[s5]', b: '[b8]', m: '(?:m|rn)' };
+const MONTH_NAMES = splitPhrases(`jan(?:uary)?, feb(?:ruary)?, mar(?:ch)?, apr(?:il)?, may, june?,
+  july?, aug(?:ust)?, sep(?:tember|t)?, oct(?:ober)?, nov(?:ember)?, dec(?:ember)?`);
+const MISREAD_LETTERS = {
+  b: '[b8r]',
+  c: '[ce]',
+  e: '[ec]',
+  g: '[gq6]',
+  i: '[l1i]',
+  l: '[l1i]',
+  m: '(?:m|rn)',
+  o: '[o0]',
+  s: '[s5]',
+  v: '[vy]',
+  y: '[vy]',
+};
+
+/** The pattern source of each month's name, January first, with the letters that OCR confuses. */
+export const MONTH_SOURCES = MONTH_NAMES.map((name) =>
+  name.replace(/[a-z]/g, (letter) => MISREAD_LETTERS[letter] ?? letter),
+);
 
 // A digit, or a character that OCR reads in place of one.
-const DIGIT = '[\\doil!zsb]';
-// `s`, `b` and `z` count only beside a true digit, or the word `is` would be read as 15.
-const TWO_DIGITS = `\\d[\\doilzsb]|${DIGIT}\\d|[oil]{2}`;
+const DIGIT = '[\\doqdil!zsb]';
+// Most letters count only beside a true digit, or the word `is` would be read as 15.
+const TWO_DIGITS = `\\d[\\doqdilzsb]|${DIGIT}\\d|[oil]{2}`;
 const NUMBER = `(${TWO_DIGITS}|[\\dil])`;
 const DAY = `(${ORDINAL_SOURCE}|${TWO_DIGITS}|[\\dil])(?: ?(?:st|nd|rd|th))?`;
-const MONTH = `(${MONTH_NAMES.replace(/[olisbm]/g, (letter) => MISREAD_LETTERS[letter])})`;
+// The lookahead stops `April` from being read as `Apr 11`.
+const MONTH = `(${MONTH_SOURCES.join('|')})(?![a-z](?!\\d))`;
 const FOUR_DIGIT_YEAR = `(?:[2z][0o]|[1il]9)${DIGIT}{2}`;
 const FULL_YEAR = `(${FOUR_DIGIT_YEAR})`;
 const NOT_A_TIME = '(?![:.]\\d| ?(?:[ap]\\.?m\\b|noon|midnight|h(?:ou)?rs|days|months))';
@@ -19,13 +38,14 @@ const YEAR = `(${FOUR_DIGIT_YEAR}|${SPLIT_YEAR}|(?:\\d[\\doilzsb]|z\\d)${NOT_A_T
 
 const SEPARATOR = '(?: {0,2}[/-] {0,2}| ?\\. ?|,)';
 const NAME_SEPARATOR = "\\.? {0,3}(?:[/,'-] {0,2})?";
-const SPACES = ' {1,5}';
+const MISREAD_SLASH = '[/17il!]';
+const SPACES = ' {1,10}';
 
 // A date may follow a word directly, as in `From01/02/2026`, but not be part of a longer code.
-const START = '(?:(?<![a-z\\d])|(?<=[a-z]{2})(?=\\d))(?<![a-z\\d]/)';
+const START = '(?:(?<![a-z\\d])|(?<=[a-z]{2})(?=\\d)|(?<=\\dto))(?<![a-z\\d]/)';
 const END = '(?:(?![a-z\\d])|(?=t\\d|[a-z]{2})(?<=\\d\\d)|(?=\\d\\d:\\d\\d))(?!/\\w)';
 // Spellings that resemble other numbers, or the remains of a misread date, must stand alone.
-const ISOLATED_START = '(?<![^ :(])(?<![/.,-] (?=\\d))';
+const ISOLATED_START = '(?<![^ :(])(?<!\\b\\d{1,2} ?[/.,-] |/ )';
 const ISOLATED_END = '(?=[.,;)]?(?: |$))(?! ?[/.,]\\S| \\S{1,2}(?: {2}|$)(?<![a-z]{2} *))';
 
 const createPattern = (source) => new RegExp(START + source + END, 'gi');
@@ -53,7 +73,7 @@ export const DATE_PATTERNS = [
   },
   {
     pattern: createPattern(
-      `${MONTH}${NAME_SEPARATOR}(?:the )?${DAY}(?![a-z\\d])${NAME_SEPARATOR}${YEAR}`,
+      `${MONTH}${NAME_SEPARATOR}(?:the )?${DAY}(?:(?![a-z\\d])|(?<=\\d\\d)(?=20\\d\\d))${NAME_SEPARATOR}${YEAR}`,
     ),
     parts: ['monthName', 'day', 'year'],
   },
@@ -65,13 +85,25 @@ export const DATE_PATTERNS = [
   },
   {
     pattern: createIsolatedPattern(
-      `(20\\d\\d)(?:${SPACES}(?=\\d\\d )|(?=\\d{4}))(\\d\\d) {0,5}(\\d\\d)`,
+      `(20\\d\\d)(?:${SPACES}(?=\\d\\d )|(?=\\d{4}))(\\d\\d) {0,10}(\\d\\d)`,
     ),
     parts: ['year', 'month', 'day'],
     isTentative: true,
   },
   {
-    pattern: createIsolatedPattern(`(\\d\\d)(?:${SPACES}|/)?(\\d\\d)(?:${SPACES}|/)?(20\\d\\d)`),
+    pattern: createIsolatedPattern(`(20\\d\\d)${MISREAD_SLASH}(\\d\\d)${MISREAD_SLASH}(\\d\\d)`),
+    parts: ['year', 'month', 'day'],
+    isTentative: true,
+  },
+  {
+    pattern: createIsolatedPattern(`(\\d\\d)${MISREAD_SLASH}(\\d\\d)${MISREAD_SLASH}(20\\d\\d)`),
+    parts: ['first', 'second', 'year'],
+    isTentative: true,
+  },
+  {
+    pattern: createIsolatedPattern(
+      `(\\d\\d)(?:${SPACES}(?=\\d\\d )|(?=\\d{6}))(\\d\\d) {0,10}(20\\d\\d)`,
+    ),
     parts: ['first', 'second', 'year'],
     isTentative: true,
   },
@@ -79,6 +111,10 @@ export const DATE_PATTERNS = [
     pattern: createIsolatedPattern('(?<!\\d )(\\d\\d) (\\d\\d) (\\d\\d)(?! \\d)'),
     parts: ['first', 'second', 'year'],
     isTentative: true,
+  },
+  {
+    pattern: createIsolatedPattern(`${DAY} ${SPACES}${MONTH} ${SPACES}${FULL_YEAR}`),
+    parts: ['day', 'monthName', 'year'],
   },
   {
     pattern: createIsolatedPattern(`${FULL_YEAR}(?:${SEPARATOR}|[ il1])?${MONTH}`),
@@ -92,6 +128,11 @@ export const DATE_PATTERNS = [
   },
   {
     pattern: createIsolatedPattern(`${NUMBER} ?[/.-] ?${FULL_YEAR}`),
+    parts: ['month', 'year'],
+    isTentative: true,
+  },
+  {
+    pattern: createIsolatedPattern('(\\d\\d)/([23]\\d)'),
     parts: ['month', 'year'],
     isTentative: true,
   },

@@ -1,15 +1,16 @@
 import moment from 'moment';
 
-import { foldText, repairDigits } from '../text/ocrConfusions';
+import { repairDigits } from '../text/ocrConfusions';
 import { parseNumberWords } from '../vocabulary/numberWords';
-import { DATE_PATTERNS } from './datePatterns';
+import { DATE_PATTERNS, MONTH_SOURCES } from './datePatterns';
 
-const MONTH_KEYS = moment.localeData('en').monthsShort().map(foldText);
+const MONTH_PATTERNS = MONTH_SOURCES.map((source) => new RegExp(`^${source}$`, 'i'));
 
 const readNumber = (text) =>
   String(parseNumberWords(text) || repairDigits(text.replace(' ', ''))).padStart(2, '0');
 
-const readMonthName = (name) => String(MONTH_KEYS.indexOf(foldText(name).slice(0, 3)) + 1);
+const readMonthName = (name) =>
+  String(MONTH_PATTERNS.findIndex((pattern) => pattern.test(name)) + 1);
 
 /** Returns `YYYY-MM-DD`, or `null` if no such date exists. No `day` means the month's last day. */
 function parseDate(year, month, day) {

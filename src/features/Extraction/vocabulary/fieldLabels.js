@@ -35,11 +35,13 @@ export const FIELD_LABELS = {
   description: splitPhrases(`make model, make and model, make model variant, year make model,
     year make and model, year make, make model year, vehicle description, description of vehicle,
     insured vehicle`),
+  // This fills no field. On another paper it marks the dates beside it as the policy's.
+  insurance: [...expandPhrases(NUMBER_TEMPLATES, 'policy'), 'insurer', 'insurance company'],
   // These fill no field. They end the value before them and identify header rows.
   ignored: [
     ...expandPhrases(
       NUMBER_TEMPLATES,
-      `policy, engine, motor or engine, s permit, mvr, serial, reference, ref, receipt, invoice,
+      `engine, motor or engine, s permit, mvr, serial, reference, ref, receipt, invoice,
       customer, client, account, phone, telephone, mobile, contact, company, naic, title, control,
       trailer chassis, trailer registration, gst registration, gst reg, vat registration, vat reg,
       company registration, company reg, co reg, irda registration, irdai registration, irda reg,
@@ -47,10 +49,11 @@ export const FIELD_LABELS = {
       business registration`,
     ),
     ...splitPhrases(`name, address, owner, owner's name, owner's address, owner trn, trn, insured,
-      named insured, policyholder, name of policyholder, insurer, insurance company, company, agent,
+      named insured, policyholder, name of policyholder, company, agent,
       agency, broker, premium, excess, deductible, issuing office, issuing authority, issued by,
       issued to, place of issue, examiner, odometer, odometer reading, mileage, engine, body,
       body type, body style, type of body, type, class, fuel, fuel type, seats, seating,
-      seating capacity, cubic capacity, cc rating, weight, variant, status, amount, fee, total`),
+      seating capacity, cubic capacity, cc rating, weight, variant, status, amount, fee, total,
+      customer service, hire purchase`),
   ],
 };

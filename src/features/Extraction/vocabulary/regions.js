@@ -16,7 +16,22 @@ export const MONTH_FIRST_MARKERS = [
   /\b(?:naic|acord|uninsured motorists?|financial responsibility|declarations page|policy declarations|insurance (?:identification|id) card)\b/i,
 ];
 
+/** Wording that is usual in the United States. Several of these together count as a marker. */
+export const AMERICAN_TERMS = [
+  new RegExp(`[A-Za-z]{3}, (?:${US_STATE_CODES})\\b`),
+  /\bauto(?:mobile)?\b/i,
+  /\bcoverages?\b/i,
+  /\bdeclarations\b/i,
+  /\bdeductibles?\b/i,
+  /\bexpiration\b/i,
+  /\bnamed insured/i,
+  /\bpolicy period\b/i,
+  /\bstandard time\b/i,
+  /\b12:01 ?a\.?m/i,
+];
+
 /** Marks of a document from Jamaica or another country where numeric dates are day first. */
 export const DAY_FIRST_MARKERS = [
-  /\b(?:jamaica(?!,? (?:ny|new york|plain|ave))|trn|mvid|island traffic|cover note|index mark|third.party risks|irdai?)\b/i,
+  /\b(?:jamaica(?!,? (?:ny|new york|plain|ave))|trn|mvid|island traffic|cover note|index mark|third.party risks)\b/i,
+  /[£₹€]|\bJ\$|\b(?:jmd|irdai?|idv|gstin|abn|period of (?:insurance|cover))\b/i,
 ];
