@@ -1,3 +1,5 @@
+"""The storage may be a slow object store, so no call to it holds a database connection."""
+
 import logging
 import secrets
 from collections.abc import Sequence
@@ -11,6 +13,7 @@ from django.utils import timezone
 from rest_framework.exceptions import NotFound
 
 from core.hashing import hash_secret
+from core.portal import release_database_connection
 from passes import errors, limits
 from passes.models import RentalPass
 
@@ -47,6 +50,7 @@ def create_pass(
         file_count=len(files),
         expires_at=expires_at,
     )
+    release_database_connection()
     try:
         for file_key, file in zip(rental_pass.file_keys, files, strict=True):
             default_storage.save(file_key, file)
@@ -77,21 +81,20 @@ def get_active_pass(pass_id: UUID) -> RentalPass:
     return rental_pass
 
 
-def read_pass_file(pass_id: UUID, file_index: int) -> bytes:
-    rental_pass = get_active_pass(pass_id)
+def open_pass_file(rental_pass: RentalPass, file_index: int) -> File:
     if file_index >= rental_pass.file_count:
         raise NotFound(f"index must be less than {rental_pass.file_count}.")
+    release_database_connection()
     try:
-        with default_storage.open(rental_pass.file_keys[file_index]) as file:
-            return file.read()
+        return default_storage.open(rental_pass.file_keys[file_index])
     except FileNotFoundError:
         # Raises PassInactive if a concurrent revoke deleted the file.
-        get_active_pass(pass_id)
+        get_active_pass(rental_pass.id)
         raise
 
 
-def record_view(pass_id: UUID) -> None:
-    RentalPass.objects.filter(id=pass_id).update(
+def record_view(rental_pass: RentalPass) -> None:
+    RentalPass.objects.filter(id=rental_pass.id).update(
         view_count=F("view_count") + 1, last_viewed_at=timezone.now()
     )
 
@@ -106,6 +109,7 @@ def revoke_pass(rental_pass: RentalPass) -> None:
 
 def purge_pass(rental_pass: RentalPass) -> None:
     """Delete the renter's name and the files. `purged_at` stays unset if the storage fails."""
+    release_database_connection()
     try:
         for file_key in rental_pass.file_keys:
             default_storage.delete(file_key)
@@ -118,5 +122,5 @@ def purge_pass(rental_pass: RentalPass) -> None:
 
 
 def purge_inactive_passes() -> None:
-    for rental_pass in RentalPass.objects.awaiting_purge().iterator():
+    for rental_pass in RentalPass.objects.awaiting_purge():
         purge_pass(rental_pass)

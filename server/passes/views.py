@@ -2,7 +2,7 @@ from collections.abc import Iterable
 from typing import Any, cast
 from uuid import UUID
 
-from django.http import HttpRequest, HttpResponse
+from django.http import HttpRequest, HttpResponseBase
 from django.utils import timezone
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
@@ -17,14 +17,13 @@ from passes import services
 from passes.authentication import OwnerSecretAuthentication
 from passes.models import MANIFEST_FILE_INDEX, RentalPass
 from passes.parsers import PassUploadParser
+from passes.responses import CIPHERTEXT_MEDIA_TYPE, create_ciphertext_response
 from passes.serializers import (
     CreatedPassSerializer,
     NewPassSerializer,
     PassActivitySerializer,
     PassSerializer,
 )
-
-CIPHERTEXT_MEDIA_TYPE = "application/octet-stream"
 
 
 def describe_errors(*status_codes: int) -> dict[Any, Any]:
@@ -58,6 +57,7 @@ class PassCreateView(APIView):
 
 
 class PassDetailView(APIView):
+    # The default, AllowAny, would mark the owner secret as optional in the schema.
     permission_classes = []
 
     def initialize_request(self, request: HttpRequest, *args: Any, **kwargs: Any) -> Request:
@@ -85,20 +85,15 @@ class PassFileView(APIView):
         operation_id="getPassFile",
         responses={(200, CIPHERTEXT_MEDIA_TYPE): OpenApiTypes.BINARY, **describe_errors(404, 410)},
     )
-    def get(self, request: Request, id: UUID, index: int) -> HttpResponse:
+    def get(self, request: Request, id: UUID, index: int) -> HttpResponseBase:
         """Each request for the manifest (index 0) counts as one view."""
-        ciphertext = services.read_pass_file(id, index)
+        rental_pass = services.get_active_pass(id)
         if index == MANIFEST_FILE_INDEX and request.method == "GET":
-            services.record_view(id)
-        return HttpResponse(
-            ciphertext,
-            content_type=CIPHERTEXT_MEDIA_TYPE,
-            headers={
-                "Content-Length": len(ciphertext),
-                # The viewer times the expiry by this, because the renter's clock may be wrong.
-                "X-Server-Time": timezone.now().isoformat(timespec="milliseconds"),
-            },
-        )
+            services.record_view(rental_pass)
+        response = create_ciphertext_response(services.open_pass_file(rental_pass, index))
+        # The viewer times the expiry by this, because the renter's clock may be wrong.
+        response["X-Server-Time"] = timezone.now().isoformat(timespec="milliseconds")
+        return response
 
 
 class PassActivityView(APIView):

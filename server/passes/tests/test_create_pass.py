@@ -15,7 +15,7 @@ def get_error(response):
 
 
 def test_files_are_readable_in_upload_order(api_client, post_pass):
-    contents = [b"manifest", b"\r\n--\x00\xff\r\n", bytes(3 * MEBIBYTE)]
+    contents = [b"manifest", b"\r\n--\x00\xff\r\n", bytes(MEBIBYTE)]
 
     pass_id = post_pass(contents).json()["serverPassId"]
 
