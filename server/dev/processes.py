@@ -73,6 +73,7 @@ class ProcessGroup:
         self.processes: list[Process] = []
         self.redis_port = find_free_port()
         self.redis_url = f"redis://127.0.0.1:{self.redis_port}/0"
+        self.queue_name = connection.settings_dict["NAME"]
         self.environment = {
             **os.environ,
             "DJANGO_SETTINGS_MODULE": "dev.settings",
@@ -81,6 +82,8 @@ class ProcessGroup:
             "REDIS_URL": self.redis_url,
             "MEDIA_ROOT": str(data_directory / "files"),
             "PYTHONUNBUFFERED": "1",
+            # Without cached bytecode, each process takes several times as long to start.
+            "PYTHONDONTWRITEBYTECODE": "",
         }
         self.set_portal_url("")
 
@@ -150,8 +153,5 @@ class ProcessGroup:
     def send_task(self, task_name: str, *task_arguments: int) -> None:
         with celery_app.connection_for_write(self.redis_url) as broker_connection:
             celery_app.send_task(
-                task_name,
-                task_arguments,
-                connection=broker_connection,
-                queue=connection.settings_dict["NAME"],
+                task_name, task_arguments, connection=broker_connection, queue=self.queue_name
             )

@@ -1,7 +1,9 @@
 """Decides when each subscription is checked. PostgreSQL holds the schedule; Redis holds none."""
 
+import math
 from datetime import timedelta
 
+from django.conf import settings
 from django.db import transaction
 from django.utils import timezone
 
@@ -10,6 +12,11 @@ from tickets.models import Subscription
 CHECK_INTERVAL = timedelta(hours=24)
 LEASE_DURATION = timedelta(minutes=10)
 RETRY_DELAYS = [timedelta(minutes=minutes) for minutes in (15, 30, 60, 120, 360)]
+
+
+def get_batch_size() -> int:
+    interval_seconds = settings.ALERT_SCHEDULER_INTERVAL_SECONDS
+    return math.ceil(settings.ALERT_CHECKS_PER_MINUTE * interval_seconds / 60)
 
 
 @transaction.atomic

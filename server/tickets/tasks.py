@@ -1,21 +1,17 @@
 """Task arguments are row ids, so no licence details reach the broker."""
 
-import math
-
 from celery import shared_task
-from django.conf import settings
 
 from tickets.checking import check_for_new_tickets
 from tickets.monitoring import mail_admins_about_failures
-from tickets.scheduling import LEASE_DURATION, claim_due_subscriptions
+from tickets.scheduling import LEASE_DURATION, claim_due_subscriptions, get_batch_size
 from tickets.services import delete_inactive_subscriptions
 
 
 @shared_task
 def queue_due_checks() -> None:
     """Queue one batch for each beat interval, which limits the rate across all workers."""
-    interval_minutes = settings.ALERT_SCHEDULER_INTERVAL_SECONDS / 60
-    queue_check_batch(math.ceil(settings.ALERT_CHECKS_PER_MINUTE * interval_minutes))
+    queue_check_batch(get_batch_size())
 
 
 def queue_check_batch(batch_size: int) -> None:

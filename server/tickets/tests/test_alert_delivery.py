@@ -6,7 +6,6 @@ import re
 from contextlib import contextmanager
 
 import pytest
-from django.db import connection
 from redis import Redis
 from websockets.sync.client import connect
 
@@ -41,11 +40,6 @@ def redis_process(processes):
 def redis(processes):
     with Redis.from_url(processes.redis_url) as client:
         yield client
-
-
-def list_queued_tasks(redis):
-    queue_name = connection.settings_dict["NAME"]
-    return [json.loads(message) for message in redis.lrange(queue_name, 0, -1)]
 
 
 @contextmanager
@@ -121,7 +115,7 @@ def test_worker_killed_during_a_check_alerts_once(processes, phone, portal):
 
 def test_check_lost_in_a_redis_restart_alerts_once(processes, phone, redis_process, redis):
     processes.start_module("dev.check_alerts_now")
-    wait_until(lambda: list_queued_tasks(redis), "a queued check")
+    wait_until(lambda: redis.llen(processes.queue_name), "a queued check")
 
     redis_process.kill()
     processes.start_redis()
@@ -148,9 +142,9 @@ def test_worker_and_open_stream_survive_a_redis_restart(processes, phone, redis_
 
 def test_broker_message_holds_only_the_subscription_id(processes, redis):
     processes.start_module("dev.check_alerts_now")
-    wait_until(lambda: list_queued_tasks(redis), "a queued check")
+    wait_until(lambda: redis.llen(processes.queue_name), "a queued check")
 
-    [task] = list_queued_tasks(redis)
+    task = json.loads(redis.lpop(processes.queue_name))
 
     args, kwargs, _ = json.loads(base64.b64decode(task["body"]))
     assert (args, kwargs) == ([Subscription.objects.get().pk], {})
