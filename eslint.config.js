@@ -41,7 +41,8 @@ const importZones = [
   {
     target: getSourcePaths(['features/Vehicles', 'features/Documents']),
     from: './src/features',
-    except: ['./Vehicles', './Documents', './Vault'],
+    // Vault, Clock and Settings are state that every feature reads.
+    except: ['./Vehicles', './Documents', './Vault', './Clock', './Settings'],
   },
   {
     target: ['./src', './App.jsx', './index.js', './renderer', './viewer'],
@@ -53,7 +54,12 @@ module.exports = defineConfig([
   globalIgnores(['build', 'android', 'ios', 'server', '**/generated', '**/dist', '**/.expo']),
   expoConfig,
   prettierConfig,
-  { rules: { 'no-unused-vars': ['error', { ignoreRestSiblings: true }] } },
+  {
+    rules: {
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'react/no-unknown-property': ['error', { ignore: ['onScrollEnd'] }],
+    },
+  },
   {
     files: ['*.config.js', '{scripts,bench,e2e,test,dev}/**', '**/*.test.{js,jsx}'],
     languageOptions: { globals: globals.node },

@@ -2,3 +2,13 @@ export const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 export const MAX_PICKED_FILE_MEGABYTES = 30;
 export const MAX_DOCUMENT_PAGE_COUNT = 30;
+
+export const MAX_PASS_PAGE_COUNT = 40;
+export const MAX_PASS_MEGABYTES = 20;
+export const MIN_PASS_HOUR_COUNT = 1;
+export const MAX_PASS_DAY_COUNT = 90;
+
+export const MAX_PACKAGE_GIGABYTES = 2;
+export const MAX_PACKAGE_BYTE_COUNT = MAX_PACKAGE_GIGABYTES * 1024 * BYTES_PER_MEGABYTE;
+
+export const MAX_TEXT_LENGTH = 80;

@@ -22,7 +22,8 @@ export const getJamaicaInstant = (date, time) =>
 export const countDaysBetween = (startDate, endDate) =>
   (Date.parse(endDate) - Date.parse(startDate)) / MS_PER_DAY;
 
-export const countDaysUntil = (date, now) => countDaysBetween(getJamaicaDate(now), date);
+export const countDaysUntil = (date, now) =>
+  Date.parse(date) / MS_PER_DAY - Math.floor((now.getTime() + JAMAICA_UTC_OFFSET_MS) / MS_PER_DAY);
 
 export const addDays = (date, dayCount) =>
   new Date(Date.parse(date) + dayCount * MS_PER_DAY).toISOString().slice(0, 10);

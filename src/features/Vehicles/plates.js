@@ -1,3 +1,5 @@
+export const MAX_PLATE_LENGTH = 8;
+
 const PLATE_CLASSES = [
   { name: 'rental', pattern: /^(RR)(\d{4})$/ },
   { name: 'passenger', pattern: /^(P[A-Z])(\d{3}[A-Z\d])$/ },

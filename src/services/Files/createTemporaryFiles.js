@@ -10,13 +10,13 @@ const LIBRARY_DIRECTORY_NAMES = [
 
 /** Cache files for the libraries that accept only a URI. */
 export function createTemporaryFiles({ fileSystem, crypto }) {
-  /** Returns an unused URI whose last segment is `fileName`. */
-  const createUri = (fileName) =>
-    `${fileSystem.cacheDirectory}/${OWN_DIRECTORY_NAME}/${crypto.createId()}/${fileName}`;
+  const directory = `${fileSystem.cacheDirectory}/${OWN_DIRECTORY_NAME}`;
+
+  const createUri = (extension) => `${directory}/${crypto.createId()}.${extension}`;
 
   /** Writes `bytes` to a file that exists only while `callback(uri)` runs. */
-  async function withTemporaryFile({ bytes, fileName }, callback) {
-    const uri = createUri(fileName);
+  async function withTemporaryFile({ bytes, extension }, callback) {
+    const uri = createUri(extension);
     try {
       await fileSystem.writeFile(uri, bytes);
       return await callback(uri);
@@ -25,11 +25,13 @@ export function createTemporaryFiles({ fileSystem, crypto }) {
     }
   }
 
-  async function deleteAllFiles() {
-    for (const name of [OWN_DIRECTORY_NAME, ...LIBRARY_DIRECTORY_NAMES]) {
+  const deleteOwnFiles = () => fileSystem.deleteDirectory(directory);
+
+  async function deleteLibraryFiles() {
+    for (const name of LIBRARY_DIRECTORY_NAMES) {
       await fileSystem.deleteDirectory(`${fileSystem.cacheDirectory}/${name}`);
     }
   }
 
-  return { createUri, withTemporaryFile, deleteAllFiles };
+  return { directory, createUri, withTemporaryFile, deleteOwnFiles, deleteLibraryFiles };
 }

@@ -3,7 +3,13 @@ import { Mutex } from 'async-mutex';
 import { createEncryptedStore } from './createEncryptedStore';
 import { isUnreadableStoreError } from './isUnreadableStoreError';
 
-const EMPTY_RECORDS = { reminders: [], deviceToken: null, pendingRequests: [] };
+const EMPTY_RECORDS = {
+  reminders: null,
+  widgetTimeline: null,
+  deviceToken: null,
+  shownMessageIds: [],
+  pendingRequests: [],
+};
 
 /** The encrypted store that background work can use while the phone and the vault are locked. */
 export function createBackgroundStore(adapters) {

@@ -14,11 +14,10 @@ export function createBlobFiles(adapters, directory) {
   const blobDirectory = `${directory}/${BLOB_DIRECTORY_NAME}`;
   const dirtyMarkerUri = `${directory}/${DIRTY_MARKER_NAME}`;
 
-  const markDirty = () => fileSystem.writeFile(dirtyMarkerUri, new Uint8Array(1));
+  const markDirty = () => fileSystem.writeFile(dirtyMarkerUri, new Uint8Array(0));
 
   /** Stores `bytes` and returns the file record: `metadata` with `id`, `sha256` and `byteCount`. */
-  async function writeBlob(key, { bytes, ...metadata }) {
-    const id = crypto.createId();
+  async function writeBlob(key, { bytes, id = crypto.createId(), ...metadata }) {
     const envelope = await cipher.encryptBytes(key, bytes, encoding.encodeUtf8(id));
     await fileSystem.writeFile(`${blobDirectory}/${id}`, envelope);
     return { ...metadata, id, sha256: await crypto.computeSha256(bytes), byteCount: bytes.length };

@@ -6,12 +6,15 @@ export const EMPTY_RECORDS = {
   passes: [],
   licence: null,
   tickets: [],
+  papersRevision: 0,
+  backup: { recoveryCode: null, savedAt: null, savedRevision: 0, dismissedRevision: 0 },
 };
 
 /** Returns the file records of `document`: its pages, then its original PDF if it has one. */
 export const listDocumentFiles = ({ pages, original }) => (original ? [...pages, original] : pages);
 
-const listFileIds = ({ documents }) => documents.flatMap(listDocumentFiles).map((file) => file.id);
+export const listFileIds = ({ documents }) =>
+  documents.flatMap(listDocumentFiles).map((file) => file.id);
 
 function subtractItems(items, excludedItems) {
   const excludedSet = new Set(excludedItems);
