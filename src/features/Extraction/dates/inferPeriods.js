@@ -2,6 +2,7 @@ import { describeOwner } from '../labels/describeOwner';
 import { findLabelBeside } from '../labels/findLabelBeside';
 import { isOpenLabel } from '../labels/isOpenLabel';
 import {
+  endsSentence,
   findAlignedCell,
   findSignificantAfter,
   findSignificantBefore,
@@ -78,7 +79,11 @@ export function listDurationPeriods(tokens, mentions, type) {
 export function listDetachedLabels(tokens, mentions, ...roles) {
   const assignedCells = new Set(mentions.map(({ label }) => label?.cell));
   return tokens.filter(
-    (token) => hasRole(token, ...roles) && !assignedCells.has(token.cell) && !isProse(token.cell),
+    (token) =>
+      hasRole(token, ...roles) &&
+      !assignedCells.has(token.cell) &&
+      !token.cell.tokens.some(isLowercaseWord) &&
+      !endsSentence(token),
   );
 }
 

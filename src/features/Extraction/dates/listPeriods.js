@@ -2,6 +2,7 @@ import {
   findSignificantAfter,
   findSignificantBefore,
   hasRole,
+  isWord,
   measureOverlap,
 } from '../text/navigation';
 import { spansStandardTerm } from './terms';
@@ -13,28 +14,43 @@ const END_ROLES = ['expiry', 'to', 'until', 'renewal', 'nextInspection', 'validi
 
 const getRowDistance = (first, second) => Math.abs(first.token.row.index - second.token.row.index);
 
-/** Tells whether only a dash or a preposition, times and filler words separate two mentions. */
+/** Tells whether `end` completes a range whose preposition was misread or is followed by other text. */
+function isInterruptedRange(start, end, next) {
+  const isShortWord = isWord(next) && next.text.length <= 3;
+  const isAdjacent = (isShortWord ? findSignificantAfter(next) : next) === end.token;
+  const isJoined = isAdjacent
+    ? Boolean(start.label) || start.token.cell === end.token.cell
+    : hasRole(next, 'to', 'until') && getRowDistance(start, end) <= 2;
+  return isJoined && !hasRole(start, 'to', 'until') && spansStandardTerm(start, end);
+}
+
+const isDirectlyBelow = ({ token: { row, cell } }, { token }) =>
+  token.row === row.next &&
+  findSignificantBefore(token)?.cell !== token.cell &&
+  (measureOverlap(cell, token.cell) > 0 || token.row.cells.length === 1);
+
+/** Tells whether a dash, a preposition or a shared period label joins two mentions. */
 function isRange(start, end) {
+  const { row, cell } = start.token;
   const next = findSignificantAfter(start.token);
   if (next && next === end.label) return hasRole(end, 'to', 'until');
   if (end.label && (end.label !== start.label || end.label.row === end.token.row)) return false;
+  if (isInterruptedRange(start, end, next)) return true;
 
-  const { row, cell } = start.token;
-  const gap = row.line.slice(start.token.end, next?.start ?? cell.end + 3);
-  const hasDash = /-/.test(gap);
+  const hasDash = row.line.slice(start.token.end, next?.start ?? cell.end + 3).includes('-');
   if (next === end.token) {
-    const sharesLabel = start.label?.row === row || spansStandardTerm(start, end);
-    return hasDash || (sharesLabel && hasRole(start, 'period', 'validity', 'from'));
+    return hasDash || (start.label?.row === row && hasRole(start, 'period', 'validity', 'from'));
   }
-  // The preposition may be misread, as `10` for `to`.
-  if (end.token.cell === cell) return spansStandardTerm(start, end);
-  const isDirectlyBelow =
-    end.token.row === row.next &&
-    findSignificantBefore(end.token)?.cell !== end.token.cell &&
-    next?.cell !== cell &&
-    (measureOverlap(cell, end.token.cell) > 0 || row.next.cells.length === 1);
-  return isDirectlyBelow && (hasDash || hasRole(start, 'period'));
+  return (
+    next?.cell !== cell && isDirectlyBelow(start, end) && (hasDash || hasRole(start, 'period'))
+  );
 }
+
+// With two dates directly after one label, either may be its value.
+const hasRival = ({ token }, following) =>
+  following?.token.cell === token.cell &&
+  following.token.index === token.index + 1 &&
+  !following.label;
 
 /** Returns the labelled start that belongs to `end`: a standard term away, or else the nearest. */
 function findLabelledStart(end, neighbors) {
@@ -78,6 +94,7 @@ export function listPeriods(mentions) {
     const start =
       findLabelledStart(end, neighbors.filter(isUnpaired)) ??
       findUnlabelledStart(end, mentions[index - 1]);
+    if (hasRival(end, mentions[index + 1]) && !spansStandardTerm(start, end)) return [];
     return [{ start, end, isRange: Boolean(start) && hasRole(end, 'to', 'until') }];
   });
 }

@@ -1,19 +1,25 @@
-import { getRowsAbove, hasRole, isDateLabel, isProse, isWord } from '../text/navigation';
+import { describeOwner } from '../labels/describeOwner';
+import { getRowsAbove, getTokensBefore, hasRole, isProse, isWord } from '../text/navigation';
 import { spansStandardTerm } from './terms';
 
 export const RANKS = { rejected: 0, weak: 1, likely: 2, explicit: 3 };
 
 const PERIOD_HEADING_DISTANCE = 3;
 
-/** Tells whether a label such as `Period of Insurance` stands shortly before `mention`. */
-function followsPeriodLabel({ token }) {
+/** Returns the nearest label such as `Period of Insurance` shortly before `mention`. */
+function findPeriodLabel({ token }) {
   const precedingTokens = [
-    ...token.row.tokens.slice(0, token.index),
+    ...getTokensBefore(token),
     ...getRowsAbove(token.row, PERIOD_HEADING_DISTANCE).flatMap((row) => row.tokens),
   ];
-  return precedingTokens.some(
-    (other) => isDateLabel(other) && hasRole(other, 'period', 'validity') && !isProse(other.cell),
+  return precedingTokens.find(
+    (other) => hasRole(other, 'period', 'validity') && !isProse(other.cell),
   );
+}
+
+function followsPeriodLabel(mention) {
+  const label = findPeriodLabel(mention);
+  return label !== undefined && !describeOwner(label, label, null).isForeign;
 }
 
 function rankRange({ start, end }, isOwn) {
@@ -60,10 +66,12 @@ export function rankPeriod(period, type) {
 
   let rank = isRange ? rankRange(period, isOwn) : rankLabel(period, type);
   if (captions.some((mention) => mention.isSecondary)) rank = Math.min(rank, RANKS.likely);
-  if (captions[0].isDoubtful)
-    rank -= isOwn ? 1 : isStandard || hasRole(start, 'start') ? 2 : RANKS.explicit;
-  if (captions[0].isQualified && !isOwn)
-    rank = Math.min(rank, isStandard ? RANKS.likely : RANKS.weak);
+  if (captions[0].isDoubtful && !isOwn) {
+    rank = Math.min(rank, isStandard || hasRole(start, 'start') ? RANKS.weak : RANKS.rejected);
+  }
+  if (captions[0].isQualified) {
+    rank = Math.min(rank, isOwn || isStandard ? RANKS.likely : RANKS.weak);
+  }
   if (captions.some((mention) => mention.isForeign) || sharesForeignStart) rank = RANKS.rejected;
 
   return { ...period, rank, cueCount: [isOwn, start, isStandard].filter(Boolean).length };

@@ -2,7 +2,7 @@ import moment from 'moment';
 
 import { addDays } from '../../../utils/jamaicaTime';
 
-const STANDARD_MONTH_COUNTS = [6, 12, 24, 36, 60];
+const STANDARD_MONTH_COUNTS = [6, 12, 36, 60];
 export const DATE_ORDERS = ['dayFirst', 'monthFirst'];
 
 const getMonthIndex = (date) => Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7));

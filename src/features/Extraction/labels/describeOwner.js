@@ -37,8 +37,8 @@ function namesAnother(subjects, type) {
  * Decides what `value` belongs to, on a document of `type`.
  *
  * @returns {object} `isForeign`: its caption names something else. `isDoubtful`: its surroundings
- *   do. `isQualified`: its caption has unknown words. `isOwn`: its caption names this document.
- *   `isSecondary`: its caption names a bundled cover.
+ *   name something else that expires. `isQualified`: unknown or unrelated words may qualify its
+ *   label. `isOwn`: its caption names this document. `isSecondary`: it names a bundled cover.
  */
 export function describeOwner(value, label, type) {
   const anchor = label ?? value;
@@ -50,22 +50,29 @@ export function describeOwner(value, label, type) {
     ...getColumnTitleSubjects(value),
   ];
   const heading = getHeadingSubjects(anchor);
-  const surroundings = [
-    distant,
-    heading,
-    // A plate or a discount beside an expiry date does not own it.
-    getRowCaptions(anchor).filter((token) => !hasRole(token, 'registration', 'unrelated')),
-    getItemSubjectsAbove(anchor).filter((subject) => hasRole(subject, 'licence', 'transaction')),
+  const nearby = [
+    // A plate beside an expiry date does not own it.
+    ...getRowCaptions(anchor).filter((token) => !hasRole(token, 'registration')),
+    ...getItemSubjectsAbove(anchor).filter((subject) => hasRole(subject, 'licence', 'transaction')),
   ];
-  // On a document of no known type, such as a permit, the surroundings name the document itself.
-  const isContext = (subject) => type !== null || !hasRole(subject, 'licence', 'otherPaper');
+  const surroundings = [
+    distant.filter((subject) => !hasRole(subject, 'previous')),
+    heading,
+    nearby,
+  ];
+  // On a document of no known type, such as a licence, the surroundings name the document itself.
+  const hasOwnExpiry = (subject) =>
+    hasRole(subject, 'previous', 'transaction') ||
+    (type !== null && hasRole(subject, 'licence', 'otherPaper'));
   const namesDocument = (subject) => hasRole(subject, 'document', ...DOCUMENT_TYPES);
 
   return {
     isForeign:
       namesAnother(caption, type) || heading.some((subject) => hasRole(subject, 'previous')),
-    isDoubtful: surroundings.some((subjects) => namesAnother(subjects.filter(isContext), type)),
-    isQualified: hasUnknownQualifier(anchor),
+    isDoubtful: namesAnother(surroundings.flat().filter(hasOwnExpiry), type),
+    isQualified:
+      hasUnknownQualifier(anchor) ||
+      [distant, heading, nearby].some((subjects) => namesAnother(subjects, type)),
     isOwn:
       caption.some(namesDocument) || (distant.some(namesDocument) && !namesAnother(distant, type)),
     isSecondary: caption.some((subject) => hasRole(subject, 'secondaryCover')),

@@ -22,9 +22,13 @@ const MAX_ROW_DISTANCE = 4;
 function hasOwnCaption(date) {
   const preceding = takeUntil(getTokensBefore(date), isDate);
   if (date.gapBefore.includes(':') && preceding.slice(0, 2).some(isWord)) return true;
-  return preceding.some(
-    (token) => token.cell === date.cell && (isLowercaseWord(token) || isDateLabel(token)),
-  );
+  const inCell = preceding.filter(({ cell }) => cell === date.cell);
+  if (
+    /^on$/i.test(inCell[0]?.text ?? '') &&
+    inCell.some((token) => isWord(token) && !isNumericWord(token))
+  )
+    return true;
+  return inCell.some((token) => isLowercaseWord(token) || isDateLabel(token));
 }
 
 const listLabels = (cell, isAvailable) => cell?.tokens.filter(isAvailable) ?? [];

@@ -21,6 +21,9 @@ const MAX_QUALIFIER_TOKEN_COUNT = 10;
 const MAX_HEADING_TOKEN_COUNT = 6;
 const MAX_HEADING_DISTANCE = 5;
 const MAX_COLUMN_TITLE_DISTANCE = 3;
+const SECTION_TITLE_PATTERN =
+  /details|information|particulars|(?:named|authori[sz]ed|listed) drivers/i;
+const COPY_MARK_PATTERN = /^original$/i;
 
 /**
  * Returns the subjects in the clause that ends at `anchor`: `adjacent` in `Driver's licence
@@ -76,20 +79,19 @@ export function getColumnTitleSubjects({ cell, row }) {
   return (titleRow && findAlignedCell(cell, titleRow)?.tokens.filter(isSubject)) ?? [];
 }
 
+/** Tells whether `token` names an item, as in `Licence No. 123` but not in `Drivers: Open`. */
+function namesItem(token) {
+  if (!isSubject(token)) return isFieldLabel(token);
+  const next = getTokensAfter(token).find((other) => !isSubject(other));
+  if (isWord(next)) return /\d|^n(?:o|umber)$|#/i.test(next.text);
+  const qualifiesLabel = isDateLabel(next) && next.cell === token.cell;
+  return !qualifiesLabel && token.cell.tokens.indexOf(token) < 3;
+}
+
 /** Returns the captions to the left of `anchor`: `Licence No. 123    Expires`. */
 export const getRowCaptions = (anchor) =>
   takeUntil(getTokensBefore(anchor).slice(0, MAX_QUALIFIER_TOKEN_COUNT), endsSentence).filter(
-    (token) => {
-      const next = getTokensAfter(token).find((other) => !isSubject(other));
-      const qualifiesLabel = isDateLabel(next) && next.cell === token.cell;
-      const startsCell = token.cell.tokens.indexOf(token) < 3;
-      // `Drivers: Open` describes the cover, and names no item that expires.
-      const isDescription =
-        isSubject(token) && isWord(next) && !/\d|^n(?:o|umber)$|#/i.test(next.text);
-      return (
-        (isSubject(token) || isFieldLabel(token)) && startsCell && !qualifiesLabel && !isDescription
-      );
-    },
+    namesItem,
   );
 
 /** Returns the subjects of a numbered item directly above `anchor`: `Licence No. 123`. */
@@ -104,11 +106,14 @@ function isHeading(cell) {
   const text = getCellText(cell);
   const isValue = isLabel(previousCell?.tokens.at(-1)) || text.includes(':');
   const hasValue = nextCell?.tokens.some((token) => isWord(token) || isDate(token));
-  if (isValue || hasValue || cell.tokens.length > MAX_HEADING_TOKEN_COUNT) return false;
-  return (
-    /details|information|particulars|(?:named|authori[sz]ed|listed) drivers/i.test(text) ||
-    hasOnlySubjects(cell)
-  );
+  if (
+    isValue ||
+    hasValue ||
+    COPY_MARK_PATTERN.test(text) ||
+    cell.tokens.length > MAX_HEADING_TOKEN_COUNT
+  )
+    return false;
+  return SECTION_TITLE_PATTERN.test(text) || hasOnlySubjects(cell);
 }
 
 const endsSection = (token) => hasRole(token, 'expiry', 'to', 'until');

@@ -4,7 +4,6 @@ import {
   isDate,
   isDateLabel,
   isLabel,
-  isLowercaseWord,
   isNumericWord,
   isProse,
   isWord,
@@ -20,8 +19,9 @@ export function isOpenLabel(token) {
   const trailing = takeUntil(following, isLabel);
   if (trailing.some((next) => isNumericWord(next) || next.kind === 'duration')) return false;
 
-  const isInSentence =
-    isProse(cell) || (/^[a-z]/.test(token.text) && cell.tokens.some(isLowercaseWord));
+  const isLowercaseAmongWords =
+    /^[a-z]/.test(token.text) && !/ date$/.test(token.text) && cell.tokens.some(isWord);
+  const isInSentence = isProse(cell) || isLowercaseAmongWords;
   if (isInSentence) {
     const isLast = !following.some((next) => isWord(next) || isLabel(next));
     return isLast && ![token, ...following].some(endsSentence);

@@ -1,8 +1,19 @@
+import { MONTH_SOURCES } from '../values/datePatterns';
 import { findDates } from '../values/findDates';
+import { ORDINAL_SOURCE } from '../vocabulary/numberWords';
 
-// The end of a cell in which a preposition is followed by the first part of a date.
-const DATE_HEAD_PATTERN =
-  /(?<=(?:\b(?:to|on|of|the|from|until|till|through|expires)|[-:]) )(?:\d{1,2}(?:st|nd|rd|th)?(?: day)?(?: of)?(?:[ -][a-z]{3,9}[,-]?)?|[a-z]{3,9}(?: \d{1,2}(?:st|nd|rd|th)?,?)?|\d{1,4}[/-](?:\d{1,2}[/-])?)(?= {2}|$)/gi;
+const DAY = `(?:\\d{1,2}(?:st|nd|rd|th)?|${ORDINAL_SOURCE})`;
+const MONTH = `(?:${MONTH_SOURCES.join('|')})`;
+const AFTER_PREPOSITION = '(?<=(?:\\b(?:to|on|of|the|from|until|till|through|expires)|[-:]) )';
+// The first part of a date, at the end of a cell. A number alone counts only after a preposition.
+const DATE_HEADS = [
+  `${AFTER_PREPOSITION}(?:${DAY}(?: day)?(?: of)?|\\d{1,4}[/-](?:\\d{1,2}[/-])?)`,
+  `\\b${DAY}(?: day)?(?: of)?[ -]${MONTH}[,-]?`,
+  `\\b${MONTH}(?: ${DAY},?)?`,
+];
+const DATE_HEAD_PATTERN = new RegExp(`(?:${DATE_HEADS.join('|')})(?= {2}|$)`, 'gi');
+const DAY_PATTERN = /^\d{1,2}$/;
+const YEAR_PATTERN = /^\d{4}$/;
 const CELL_START_PATTERN = /(?<=^ ?| {2})\S/g;
 const MAX_LINE_LENGTH = 400;
 const MAX_DATE_LENGTH = 40;
@@ -19,10 +30,20 @@ function findDateTail(head, nextLine) {
   return null;
 }
 
+/** Returns the date whose day, month and year are the three `lines`, or `null`. */
+function joinStackedDate(lines) {
+  const parts = lines.map((line) => line.trim());
+  const isStack = DAY_PATTERN.test(parts[0]) && YEAR_PATTERN.test(parts[2]);
+  return isStack && findDates(parts.join(' '))[0]?.start === 0 ? parts.join(' ') : null;
+}
+
 /** Moves the second part of each date that wraps onto the next line up beside its first part. */
 export function joinWrappedDates(originalLines) {
   const lines = [...originalLines];
   for (let index = 0; index + 1 < lines.length; index += 1) {
+    const stackedDate = joinStackedDate(lines.slice(index, index + 3));
+    if (stackedDate) lines.splice(index, 3, stackedDate, '', '');
+
     const [line, nextLine] = [lines[index], lines[index + 1]];
     if (Math.max(line.length, nextLine.length) > MAX_LINE_LENGTH || !/\d/.test(nextLine)) continue;
     for (const head of line.matchAll(DATE_HEAD_PATTERN)) {

@@ -32,7 +32,8 @@ const DAY = `(${ORDINAL_SOURCE}|${TWO_DIGITS}|[\\dil])(?: ?(?:st|nd|rd|th))?`;
 const MONTH = `(${MONTH_SOURCES.join('|')})(?![a-z](?!\\d))`;
 const FOUR_DIGIT_YEAR = `(?:[2z][0o]|[1il]9)${DIGIT}{2}`;
 const FULL_YEAR = `(${FOUR_DIGIT_YEAR})`;
-const NOT_A_TIME = '(?![:.]\\d| ?(?:[ap]\\.?m\\b|noon|midnight|h(?:ou)?rs|days|months))';
+const NOT_A_TIME =
+  '(?![:.]\\d| ?(?:[ap]\\.?m\\b|(?<=12 ?)(?:noon|midnight)|h(?:ou)?rs|days|months))';
 const SPLIT_YEAR = `(?:2 0\\d\\d|20 [2-4]\\d|20\\d \\d)(?![/-]\\d)${NOT_A_TIME}`;
 const YEAR = `(${FOUR_DIGIT_YEAR}|${SPLIT_YEAR}|(?:\\d[\\doilzsb]|z\\d)${NOT_A_TIME})`;
 

@@ -18,10 +18,11 @@ const SPELLINGS = [
   },
   { source: "(?:12(?:[:.]00)? ?)?(?:o'clock )?(?:noon|mid-?day)\\b", readTime: () => '12:00' },
   {
-    source: `${HOUR}(?:[:.]? ?${MINUTE})?(?::\\d\\d)? ?(?:o'clock )?(?:${MERIDIEM})`,
+    source: `${HOUR}(?:[:.]? ?${MINUTE})?(?::\\d\\d)? {0,8}(?:o'clock )?(?:${MERIDIEM})`,
     readTime: parseClockTime,
   },
   { source: `${HOUR}:${MINUTE}(?::\\d\\d)?(?:${HOURS_SUFFIX}|(?!\\d))`, readTime: parseClockTime },
+  { source: '(?<=(?:from|to|at|:) )(\\d\\d)\\.?(\\d\\d)(?= on )', readTime: parseClockTime },
   { source: `(\\d\\d)\\.?${MINUTE}${HOURS_SUFFIX}`, readTime: parseClockTime },
   { source: '(\\d\\d)(?:h|\\.(?<=at ...)|\\.(?=59)(?<=23.))(\\d\\d)\\b', readTime: parseClockTime },
 ].map(({ source, readTime }) => ({ source, readTime, pattern: new RegExp(source, 'iy') }));

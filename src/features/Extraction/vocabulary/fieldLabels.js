@@ -35,7 +35,11 @@ export const FIELD_LABELS = {
   description: splitPhrases(`make model, make and model, make model variant, year make model,
     year make and model, year make, make model year, vehicle description, description of vehicle,
     insured vehicle`),
-  // This fills no field. On another paper it marks the dates beside it as the policy's.
+  // These two fill no field. They mark the dates beside them as a company's or a policy's.
+  licence: expandPhrases(
+    '* registration no, * registration number, * reg no, * regn no',
+    'gst, vat, company, co, business, irda, irdai',
+  ),
   insurance: [...expandPhrases(NUMBER_TEMPLATES, 'policy'), 'insurer', 'insurance company'],
   // These fill no field. They end the value before them and identify header rows.
   ignored: [
@@ -43,10 +47,7 @@ export const FIELD_LABELS = {
       NUMBER_TEMPLATES,
       `engine, motor or engine, s permit, mvr, serial, reference, ref, receipt, invoice,
       customer, client, account, phone, telephone, mobile, contact, company, naic, title, control,
-      trailer chassis, trailer registration, gst registration, gst reg, vat registration, vat reg,
-      company registration, company reg, co reg, irda registration, irdai registration, irda reg,
-      irdai reg, irda regn, irdai regn, taxpayer registration, tax registration,
-      business registration`,
+      trailer chassis, trailer registration, taxpayer registration, tax registration`,
     ),
     ...splitPhrases(`name, address, owner, owner's name, owner's address, owner trn, trn, insured,
       named insured, policyholder, name of policyholder, company, agent,

@@ -25,9 +25,9 @@ export const SUBJECTS = {
   // On a registration this is the vehicle's licence; elsewhere it is the driver's.
   licence: splitPhrases('licence, license, licences, licenses, lic'),
   // Papers that a driver may store as documents of their own.
-  otherPaper: splitPhrases(`dl, driver, drivers, driving, learner, passport, national id, permit,
-    badge, warranty, guarantee, membership, subscription, roadside, rsa, breakdown, assistance, lease,
-    rental, green card, puc, pollution, emission, emissions, coe`),
+  otherPaper: splitPhrases(`dl, driver, drivers, driving, learner, passport, national id,
+    badge, warranty, guarantee, membership, subscription, roadside, rsa, breakdown, assistance,
+    green card, puc, pollution, emission, emissions, coe`),
   transaction:
     splitPhrases(`visa, mastercard, card, quote, quotation, offer, price, promotion, promo,
     voucher, coupon`),
@@ -35,5 +35,6 @@ export const SUBJECTS = {
     instalments, installment, installments, billing, direct debit, loan, finance, hire, courtesy car,
     travel, foreign use, grace, cooling off, waiting, claim, claims, ncb, ncd, bonus, endorsement,
     change, changes, amendment, cancellation, suspension, reminder, link, password, next,
-    agent licence, appointment, commission, accreditation, calibration, extinguisher, tracker`),
+    agent licence, appointment, commission, accreditation, calibration, extinguisher, tracker,
+    permit, lease, rental`),
 };
