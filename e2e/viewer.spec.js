@@ -8,6 +8,7 @@ const { expect, test } = require('@playwright/test');
 
 const { formatDate, formatInstant } = require('../src/utils/formatDates');
 const { getJamaicaInstant } = require('../src/utils/jamaicaTime');
+const version1Fixture = require('../viewer/fixtures/pass-v1.json');
 const { createPass, getDateInDays, getDrawnPages, openPass } = require('./support/passes');
 const { API_URL } = require('./support/urls');
 
@@ -33,6 +34,17 @@ test.describe('active pass', () => {
 
     await expect(canvas).toHaveJSProperty('width', 1700);
     expect(inkPixelCount).toBeGreaterThan(5000);
+  });
+
+  test('opens the stored pass of format version 1', async ({ page }) => {
+    const { keyHex, filesBase64 } = version1Fixture;
+    const { serverPassId } = await createPass(page, {
+      editFiles: () => filesBase64.map((base64) => Buffer.from(base64, 'base64')),
+    });
+
+    await page.goto(`${API_URL}/p#${serverPassId}.${keyHex}`);
+
+    await expect(getPageCanvas(page, 'Fitness, page 1 of 1')).toHaveJSProperty('width', 17);
   });
 
   test('omits an empty make and model', async ({ page }) => {

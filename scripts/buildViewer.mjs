@@ -68,11 +68,11 @@ function formatThemeElements({ colors }) {
 
 const formatHashSource = (text) => `'sha256-${createHash('sha256').update(text).digest('base64')}'`;
 
-const formatPolicy = ({ script, styles, fontStyles, apiUrl }) =>
+const formatPolicy = ({ script, styles, apiUrl }) =>
   [
     "default-src 'none'",
     `script-src ${formatHashSource(script)}`,
-    `style-src ${formatHashSource(styles)} ${formatHashSource(fontStyles)}`,
+    `style-src ${formatHashSource(styles)}`,
     `connect-src ${apiUrl ? new URL(apiUrl).origin : "'self'"}`,
     'font-src data:',
     'img-src data:',
@@ -88,8 +88,7 @@ const script = bundleEntryPoint('viewer/main.js', {
   'process.env.VIEWER_API_URL': JSON.stringify(apiUrl),
 });
 const styles = formatTokenStyles(tokens) + bundleEntryPoint('viewer/styles/index.css');
-const fontStyles = bundleEntryPoint('viewer/styles/fonts.css');
-const policy = formatPolicy({ script, styles, fontStyles, apiUrl });
+const policy = formatPolicy({ script, styles, apiUrl });
 
 const fragments = {
   policy: `<meta http-equiv="Content-Security-Policy" content="${policy}">`,
@@ -97,7 +96,6 @@ const fragments = {
   styles: `<style>${styles}</style>`,
   templates: readUnindented('viewer/templates.html'),
   script: `<script>${script}</script>`,
-  fonts: `<style>${fontStyles}</style>`,
 };
 const html = readUnindented('viewer/index.html').replace(
   /<!-- build:(\w+) -->/g,

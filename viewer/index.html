@@ -9,6 +9,8 @@
     <meta name="format-detection" content="telephone=no, date=no" />
     <meta name="description" content="Vehicle papers shared with you for a limited time." />
     <title>Criss rental pass</title>
+    <!-- The script comes first, so that the fonts download while its requests are in flight. -->
+    <!-- build:script -->
     <!-- build:theme -->
     <!-- build:styles -->
   </head>
@@ -59,8 +61,5 @@
     </main>
 
     <!-- build:templates -->
-    <!-- build:script -->
-    <!-- The fonts come last, so that they download while the first requests are in flight. -->
-    <!-- build:fonts -->
   </body>
 </html>

@@ -24,6 +24,8 @@ for (const [stateName, enterState] of Object.entries(VIEWER_STATES)) {
         await page.screenshot({
           path: `build/screenshots/viewer-${stateName}.${colorScheme}.${layoutName}.png`,
           animations: 'disabled',
+          // At 200% text, most of a state is below the first screen.
+          fullPage: layoutName === 'small' && stateName !== 'zoom',
         });
       }
     }

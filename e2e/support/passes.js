@@ -13,26 +13,25 @@ const getDateInDays = (dayCount) => addDays(getJamaicaDate(new Date()), dayCount
 function drawSamplePage({ title, width, height, noiseAmplitude }) {
   const canvas = Object.assign(document.createElement('canvas'), { width, height });
   const context = canvas.getContext('2d');
-  function drawText(text, x, y, style) {
-    Object.assign(context, style).fillText(text, x, y);
-  }
+  context.fillStyle = '#fdfdf6';
+  context.fillRect(0, 0, width, height);
 
-  Object.assign(context, { fillStyle: '#fdfdf6' }).fillRect(0, 0, width, height);
-  const titleStyle = { font: 'bold 84px sans-serif', fillStyle: '#222', textAlign: 'center' };
-  drawText(title.toUpperCase(), width / 2, 190, titleStyle);
-  drawText('SPECIMEN · NOT A REAL DOCUMENT', width / 2, 280, { font: '48px sans-serif' });
+  Object.assign(context, { font: 'bold 84px sans-serif', fillStyle: '#222' });
+  context.fillText(title.toUpperCase(), 100, 190);
+  context.font = '48px sans-serif';
+  context.fillText('SPECIMEN · NOT A REAL DOCUMENT', 100, 280);
   const fields = { 'Reg. Plate No.': '1234AB', Make: 'TOYOTA', 'Chassis No.': 'NZE161-0000001' };
   Object.entries(fields).forEach(([label, value], rowIndex) => {
     const y = 460 + rowIndex * 140;
-    drawText(label, 100, y, { textAlign: 'left' });
-    drawText(value, width - 100, y, { textAlign: 'right' });
+    context.fillText(label, 100, y);
+    context.fillText(value, width / 2, y);
     context.fillRect(100, y + 45, width - 200, 1);
   });
 
   context.rotate(-Math.PI / 6);
-  const watermarkStyle = { font: 'bold 72px sans-serif', fillStyle: '#0002', textAlign: 'left' };
+  Object.assign(context, { font: 'bold 72px sans-serif', fillStyle: '#0002' });
   for (let y = 0; y < 2 * height; y += 280) {
-    drawText('Sample Renter      '.repeat(8), -height + (y % 560), y, watermarkStyle);
+    context.fillText('Sample Renter      '.repeat(8), -height + (y % 560), y);
   }
 
   if (noiseAmplitude > 0) {

@@ -50,6 +50,8 @@ header .column {
 
 h1 {
   flex: 1 1 7em;
+  /* Fits on one line of a 320-pixel screen. */
+  font-size: min(1.0625rem, 26px);
 }
 
 .access-label {
