@@ -63,3 +63,12 @@ def test_missing_file_of_an_active_pass_is_a_server_error(api_client):
     default_storage.delete(rental_pass.file_keys[1])
 
     assert api_client.get(f"/passes/{rental_pass.id}/files/1").status_code == 500
+
+
+def test_files_use_the_configured_storage(api_client, post_pass, settings, list_stored_files):
+    settings.STORAGES = {"default": {"BACKEND": "django.core.files.storage.InMemoryStorage"}}
+    pass_id = post_pass().json()["serverPassId"]
+
+    response = api_client.get(f"/passes/{pass_id}/files/1")
+
+    assert (response.content, list_stored_files()) == (b"page", [])

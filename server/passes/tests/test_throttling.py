@@ -3,6 +3,7 @@ from datetime import timedelta
 from unittest.mock import patch
 
 import pytest
+from django.core.cache import cache
 from django.db import connection
 from django.utils import timezone
 
@@ -14,6 +15,12 @@ from passes.tests.factories import OWNER_HEADERS, RentalPassFactory
 def low_rates():
     with patch.dict(CounterThrottle.THROTTLE_RATES, pass_install="2/hour", pass_address="4/hour"):
         yield
+
+
+@pytest.fixture(autouse=True)
+def clear_counters(db):
+    # The flush after a transactional test skips the cache table, which has no model.
+    cache.clear()
 
 
 def advance_clock(**duration):
@@ -63,22 +70,19 @@ def test_throttled_install_can_still_revoke(api_client, post_pass):
     assert response.status_code == 204
 
 
-@pytest.mark.django_db
 def test_new_counter_deletes_expired_counters():
     increment_counter("expired", timedelta(hours=1))
 
     with advance_clock(hours=1):
         increment_counter("new", timedelta(hours=1))
 
-    assert "expired" not in list_counter_keys()
+    assert list_counter_keys() == ["new"]
 
 
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_requests_are_each_counted():
-    key = f"concurrent:{timezone.now()}"
-
     def count_request(request_index):
-        request_count, _ = increment_counter(key, timedelta(hours=1))
+        request_count, _ = increment_counter("client", timedelta(hours=1))
         connection.close()
         return request_count
 
