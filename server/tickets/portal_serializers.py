@@ -20,9 +20,9 @@ class PortalDateField(serializers.DateField):
     def to_internal_value(self, value: Any) -> date:
         try:
             timestamp = datetime.fromisoformat(value)
-        except (TypeError, ValueError):
+            return timezone.localdate(timestamp) if timestamp.tzinfo else timestamp.date()
+        except (OverflowError, TypeError, ValueError):
             self.fail("invalid", format="ISO 8601")
-        return timezone.localdate(timestamp) if timestamp.tzinfo else timestamp.date()
 
 
 class PortalAmountField(serializers.DecimalField):

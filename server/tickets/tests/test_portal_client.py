@@ -82,6 +82,7 @@ def test_converts_portal_value(phone, portal, portal_fields, field_name, expecte
         {"fineAmount": "100,50"},
         {"demeritPoints": "four"},
         {"courtDate": "09/02/2027"},
+        {"courtDate": "0001-01-01T00:00:00Z"},
     ],
 )
 def test_invalid_ticket_fails_the_lookup(phone, portal, portal_fields):
