@@ -36,8 +36,9 @@ function findTimeBefore({ token }) {
   const time = findAdjacentTime(getTokensBefore(token));
   if (!time) return undefined;
   const previous = findSignificantBefore(time);
+  const isNearer = time.cell === token.cell && time.cell !== previous?.cell;
   const belongsToPrevious =
-    isDate(previous) && previous.cell === time.cell && !findAdjacentTime(getTokensBefore(previous));
+    isDate(previous) && !isNearer && !findAdjacentTime(getTokensBefore(previous));
   return belongsToPrevious ? undefined : time;
 }
 

@@ -3,6 +3,7 @@ import { getWordKey } from '../text/lexicon';
 import { foldText } from '../text/ocrConfusions';
 import { DOCUMENT_TYPES } from '../vocabulary/documentTypes';
 
+const MIN_TITLE_LENGTH = 9;
 const TYPE_KEYS = DOCUMENT_TYPES.map(({ type, titles, cues }) => ({
   type,
   titlePattern: new RegExp(titles.map(foldText).join('|')),
@@ -14,6 +15,7 @@ const isCaption = (token) =>
   hasRole(token, 'plate') || (isDateLabel(token) && hasRole(token, 'expiry', 'unrelated'));
 
 function findTitleType(cell) {
+  if (cell.end - cell.start < MIN_TITLE_LENGTH) return null;
   if (cell.tokens.filter(isLowercaseWord).length > 1 || cell.tokens.some(isCaption)) return null;
   const key = getCellText(cell).split(' ').map(getWordKey).join('');
   return TYPE_KEYS.find(({ titlePattern }) => titlePattern.test(key))?.type ?? null;

@@ -6,6 +6,7 @@ import {
   getTokensAfter,
   hasRole,
   isDate,
+  isDateLabel,
   isFieldLabel,
   isLabel,
   isProse,
@@ -19,13 +20,20 @@ const LABEL_SUFFIX_PATTERN =
 
 const MAX_BLOCK_ROW_COUNT = 12;
 
-/** Tells whether `token` starts the next caption. `TO` in the plate `1234 TO` does not. */
-const startsCaption = (token) =>
-  token.gapAfter.includes(':') ||
-  (isLabel(token) &&
-    !hasRole(token, 'to') &&
-    !/^[/-]$/.test(token.gapBefore) &&
-    !/^[/-]$/.test(token.gapAfter));
+/** Tells whether `token` starts the next caption. `DT` in `1234 DT` and `C CLASS` are values. */
+function startsCaption(token) {
+  if (token.gapAfter.includes(':')) return true;
+  const { tokens } = token.cell;
+  const previous = tokens[tokens.indexOf(token) - 1];
+  const endsValue =
+    previous &&
+    !isLabel(previous) &&
+    token === tokens.at(-1) &&
+    (isDateLabel(token) || hasRole(token, 'ignored'));
+  const repeatsLabel = hasRole(token, 'model') && hasRole(previous, 'model');
+  const isHyphenated = [token.gapBefore, token.gapAfter].some((gap) => /^[/-]$/.test(gap));
+  return isLabel(token) && !endsValue && !repeatsLabel && !isHyphenated;
+}
 
 const isCaptionCell = ({ tokens }) =>
   tokens.some(startsCaption) &&
@@ -65,12 +73,17 @@ function readBelow({ cell, row }) {
   const isHeaderRemainder = !row.next?.tokens.some(
     (token) => isWord(token) || isDate(token) || isLabel(token),
   );
-  return readCell(cellsBelow[isHeaderRemainder ? 1 : 0]);
+  // On a warped page, the values of two columns may fall into separate rows.
+  const isSplitRow = !cellsBelow[0] && !row.next?.tokens.some(isLabel);
+  return readCell(cellsBelow[isHeaderRemainder || isSplitRow ? 1 : 0]);
 }
 
 /** Returns the texts that may be the value of `label`, the likeliest first. */
 export function listValueTexts(label) {
   const { cell, row } = label;
+  // `Engine No. / Chassis No.` is followed by two values.
+  if (label.gapBefore.includes('/') && hasRole(row.tokens[label.index - 1], 'ignored')) return [];
+
   const following = getTokensAfter(label).filter((token) => token.cell === cell);
   const [suffix] = LABEL_SUFFIX_PATTERN.exec(row.line.slice(label.end, cell.end));
   const valueStart = label.end + suffix.length;

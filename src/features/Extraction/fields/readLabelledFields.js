@@ -22,9 +22,18 @@ import {
 const MAX_VALUE_LENGTH = 80;
 const VIN_PATTERN = /\b(?=\d*[A-Z])[A-HJ-NPR-Z\d]{13}\d{4}\b/;
 
+/** Detects a cell such as `No. F0000001` beside or under the title of a certificate. */
+function isNumberOfTitle({ text, cell, row, start }) {
+  if (start !== cell.start || !/^(?:no|#)$/i.test(text) || / .* /.test(getCellText(cell)))
+    return false;
+  const titleCell = row.cells[cell.index - 1] ?? row.previous?.cells[0];
+  return titleCell !== undefined && /certificate|cover note/i.test(getCellText(titleCell));
+}
+
 // `Registration` and `Vehicle` are labels only when a value follows.
 function getFieldRole(token) {
   if (isFieldLabel(token)) return token.role;
+  if (isNumberOfTitle(token)) return 'certificateNo';
   const isCaption = token.gapAfter.includes(':') || token.cell.tokens.at(-1) === token;
   if (!isCaption || token.cell.tokens.indexOf(token) > 1) return undefined;
   if (/^(?:registration|reg|rego)$/i.test(token.text)) return 'plate';

@@ -43,7 +43,9 @@ export function getWordKey(word) {
   const key = foldText(word);
   if (MISREAD_DATE_KEYS.includes(key)) return 'date';
   if (key.length < 5 || ENTRY_BY_KEY.has(key)) return key;
-  return KEYWORD_PATTERNS.find(({ pattern }) => pattern.test(key))?.key ?? key;
+  const isMisspelling = (keyword) =>
+    Math.abs(keyword.key.length - key.length) <= 1 && keyword.pattern.test(key);
+  return KEYWORD_PATTERNS.find(isMisspelling)?.key ?? key;
 }
 
 export const isKeyPrefix = (key) => KEY_PREFIXES.has(key);

@@ -29,10 +29,15 @@ export const getTokensBefore = (token) => token.row.tokens.slice(0, token.index)
 
 export const getTokensAfter = (token) => token.row.tokens.slice(token.index + 1);
 
-/** Returns the nearest token to the left that is neither a filler word nor a time. */
-export const findSignificantBefore = (token) => getTokensBefore(token).find(isSignificant);
+function findSignificant({ row, index }, step) {
+  const neighbor = row.tokens[index + step];
+  return !neighbor || isSignificant(neighbor) ? neighbor : findSignificant(neighbor, step);
+}
 
-export const findSignificantAfter = (token) => getTokensAfter(token).find(isSignificant);
+/** Returns the nearest token to the left that is neither a filler word nor a time. */
+export const findSignificantBefore = (token) => findSignificant(token, -1);
+
+export const findSignificantAfter = (token) => findSignificant(token, 1);
 
 /** Returns the elements of `items` before the first for which `isBoundary` is true. */
 export function takeUntil(items, isBoundary) {

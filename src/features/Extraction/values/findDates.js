@@ -59,7 +59,7 @@ function createToken(match, { parts: partNames, isTentative = false }) {
  * order of its parts: `dayFirst`, `monthFirst` and `yearFirst`.
  */
 export function findDates(line) {
-  if (!/\d/.test(line)) return [];
+  if (!/\d\D*\d/.test(line)) return [];
   const searches = DATE_PATTERNS.map((spelling) => ({ spelling, match: undefined }));
   const tokens = [];
   let position = 0;

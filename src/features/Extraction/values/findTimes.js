@@ -5,7 +5,7 @@ import { repairDigits } from '../text/ocrConfusions';
 // Cover "to midnight" of a date includes the whole of that date.
 const END_OF_DAY = '23:59';
 
-const HOUR = '(\\d[\\doil]?|[oil]\\d)';
+const HOUR = '(\\d[\\doil]?|[oil]\\d|[oil]{2}(?=:\\d\\d))';
 const MINUTE = '([\\do][\\doil])';
 const MERIDIEM = '([ap])\\.? ?m\\b|in the (morning|afternoon|evening)';
 const HOURS_SUFFIX = ' ?(?:hours|hrs?|h)\\b';
