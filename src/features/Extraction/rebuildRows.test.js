@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import specimens from '../../../bench/extraction/specimenItems.json';
 import { extractDocumentFields } from './extractDocumentFields';

@@ -30,6 +30,7 @@ function rankRange({ start, end }, isOwn) {
     hasRole(start, 'from'),
     spansStandardTerm(start, end),
   ];
+  if (start.isQualified && !cues.some(Boolean)) return RANKS.rejected;
   return Math.min(RANKS.weak + cues.filter(Boolean).length, RANKS.explicit);
 }
 

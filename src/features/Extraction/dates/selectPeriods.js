@@ -43,10 +43,11 @@ function removeSuperseded(periods) {
 
 /** Of covers that start together, keeps the first to end, because it needs renewal first. */
 function keepShortest(periods) {
-  const { startDate } = periods[0];
-  if (!periods.every((period) => period.endDate && startDate && period.startDate === startDate)) {
-    return periods;
-  }
+  const startDate = periods.find((period) => period.startDate)?.startDate;
+  const sharesStart = (period) =>
+    period.endDate > startDate &&
+    (period.startDate ? period.startDate === startDate : period.end?.isOwn);
+  if (!periods.every(sharesStart)) return periods;
   const [earliestEnd] = periods.map(({ endDate }) => endDate).sort(compareStrings);
   return periods.filter(({ endDate }) => endDate === earliestEnd);
 }

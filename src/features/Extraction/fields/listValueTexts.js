@@ -89,7 +89,8 @@ export function listValueTexts(label) {
   const valueStart = label.end + suffix.length;
   const valueTokens = following.filter(({ start }) => start >= valueStart);
   const textInCell = readUntilCaption(valueTokens, valueStart);
-  if (isProse(cell) || valueTokens.some(isLabel)) return [textInCell];
+  const isVerb = hasRole(label, 'make') && /^[a-z]/.test(textInCell);
+  if (isProse(cell) || isVerb || valueTokens.some(isLabel)) return [textInCell];
 
   const [previousCell, nextCell] = [row.cells[cell.index - 1], row.cells[cell.index + 1]];
   const sharesCell = cell.tokens.some((token) => token.index < label.index && isFieldLabel(token));
@@ -101,5 +102,10 @@ export function listValueTexts(label) {
     !/[\d:]/.test(getCellText(previousCell)) &&
     !previousCell.tokens.some(isWord);
   const [beside, below] = [readCell(nextCell), sharesCell ? '' : readBelow(label)];
-  return isInHeaderRow ? [textInCell, below] : [textInCell, beside, below];
+  // Forms set captions in title case and values in capitals, so `Model    Trim` is a header.
+  const isBesideUnknownCaption =
+    !hasColon && /^[A-Z][a-z]+(?: [A-Za-z.]+)*$/.test(beside) && /^[^a-z]+$/.test(below);
+  return isInHeaderRow || isBesideUnknownCaption
+    ? [textInCell, below]
+    : [textInCell, beside, below];
 }

@@ -12,6 +12,7 @@ test.each([
     'under a header with an unknown column',
     'Make     Model    Trim Level    Colour\nHONDA    FIT      RS            BLUE',
   ],
+  ['beside an unknown header', 'Model    Trim\nFIT      RS\nMake     Colour\nHONDA    BLUE'],
   ['under their labels in one column', 'Make\nHONDA\nModel\nFIT\nColour\nBLUE'],
   ['in a block after the labels', 'Make\nModel\nColour\nHONDA\nFIT\nBLUE'],
   ['under a combined label', 'Make / Model    Colour\nHONDA / FIT     BLUE'],

@@ -62,11 +62,9 @@ export function getSubjectsAfter(label) {
 /** Returns the subjects of a table row's first cell: `Licence    01/02/2026    01/02/2031`. */
 export function getRowTitleSubjects(date) {
   const [firstCell, secondCell] = date.row.cells;
-  const isRowTitle =
-    firstCell !== date.cell &&
-    hasOnlySubjects(firstCell) &&
-    !secondCell.tokens[0].gapBefore.includes(':') &&
-    !getTokensBefore(date).some(isLabel);
+  if (getTokensBefore(date).some(isLabel)) return [];
+  if (firstCell === date.cell) return takeUntil(firstCell.tokens, (token) => !isSubject(token));
+  const isRowTitle = hasOnlySubjects(firstCell) && !secondCell.tokens[0].gapBefore.includes(':');
   return isRowTitle ? firstCell.tokens.filter(isSubject) : [];
 }
 

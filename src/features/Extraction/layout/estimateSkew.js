@@ -1,8 +1,8 @@
 import { getMedian } from './getQuantile';
 
 export const DEGREE = Math.PI / 180;
-const SEARCH_STEP = 0.1 * DEGREE;
-const SEARCH_STEP_COUNT = 50;
+const SEARCH_STEP = 0.25 * DEGREE;
+const SEARCH_STEP_COUNT = 20;
 const LEVEL_TOLERANCE = 0.001 * DEGREE;
 const LEVEL_PREFERENCE = 1.05;
 const MIN_WORD_PAIR_COUNT = 3;

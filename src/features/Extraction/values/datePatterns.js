@@ -46,7 +46,7 @@ const SPACES = ' {1,10}';
 const START = '(?:(?<![a-z\\d])|(?<=[a-z]{2})(?=\\d)|(?<=\\dto))(?<![a-z\\d]/)';
 const END = '(?:(?![a-z\\d])|(?=t\\d|[a-z]{2})(?<=\\d\\d)|(?=\\d\\d:\\d\\d))(?!/\\w)';
 // Spellings that resemble other numbers, or the remains of a misread date, must stand alone.
-const ISOLATED_START = '(?<![^ :(])(?<!\\b\\d{1,2} ?[/.,-] |/ )';
+const ISOLATED_START = '(?:(?<![^ :(])|(?<=date))(?<!\\b\\d{1,2} ?[/.,-] |/ )';
 const ISOLATED_END = '(?=[.,;)]?(?: |$))(?! ?[/.,]\\S| \\S{1,2}(?: {2}|$)(?<![a-z]{2} *))';
 
 const createPattern = (source) => new RegExp(START + source + END, 'gi');
@@ -59,7 +59,9 @@ const createIsolatedPattern = (source) => new RegExp(ISOLATED_START + source + I
  */
 export const DATE_PATTERNS = [
   {
-    pattern: createPattern(`${FULL_YEAR}${SEPARATOR}${NUMBER}${SEPARATOR}${NUMBER}`),
+    pattern: createPattern(
+      `(${FOUR_DIGIT_YEAR}|2 0\\d\\d|20\\d \\d|20 [23]\\d)${SEPARATOR}${NUMBER}${SEPARATOR}${NUMBER}`,
+    ),
     parts: ['year', 'month', 'day'],
   },
   {

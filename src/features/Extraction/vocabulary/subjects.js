@@ -26,7 +26,7 @@ export const SUBJECTS = {
   licence: splitPhrases('licence, license, licences, licenses, lic'),
   // Papers that a driver may store as documents of their own.
   otherPaper: splitPhrases(`dl, driver, drivers, driving, learner, passport, national id,
-    badge, warranty, guarantee, membership, subscription, roadside, rsa, breakdown, assistance,
+    warranty, guarantee, membership, subscription, roadside, rsa, breakdown, assistance,
     green card, puc, pollution, emission, emissions, coe`),
   transaction:
     splitPhrases(`visa, mastercard, card, quote, quotation, offer, price, promotion, promo,
@@ -36,5 +36,5 @@ export const SUBJECTS = {
     travel, foreign use, grace, cooling off, waiting, claim, claims, ncb, ncd, bonus, endorsement,
     change, changes, amendment, cancellation, suspension, reminder, link, password, next,
     agent licence, appointment, commission, accreditation, calibration, extinguisher, tracker,
-    permit, lease, rental`),
+    permit, badge, lease, lien, rental`),
 };
