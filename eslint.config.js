@@ -56,6 +56,7 @@ module.exports = defineConfig([
   prettierConfig,
   {
     rules: {
+      'import/named': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'react/no-unknown-property': ['error', { ignore: ['onScrollEnd'] }],
     },

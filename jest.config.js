@@ -13,6 +13,7 @@ const TRANSFORMED_PACKAGES = [
 
 module.exports = {
   preset: 'jest-expo',
+  testEnvironment: './test/environment.js',
   resolver: 'react-native-worklets/jest/resolver',
   setupFilesAfterEnv: ['./test/setup.js'],
   testMatch: ['**/*.test.{js,jsx}'],

@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { stopAllStores } from './stores';
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -8,3 +10,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// Tests inject failures on purpose, and background work logs each one.
+jest.mock('../src/utils/logError');
+
+afterEach(stopAllStores);

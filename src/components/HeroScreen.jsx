@@ -13,7 +13,7 @@ export function HeroScreen({ title, leading, action, hasOverlap, children }) {
         style={{ paddingTop: insets.top }}
       >
         <View
-          className={`flex-row flex-wrap items-center justify-between px-2 ${title ? 'min-h-[76px] py-3' : 'pt-2'}`}
+          className={`flex-row flex-wrap content-center items-center justify-between px-2 ${title ? 'min-h-[76px] py-3' : 'pt-2'}`}
         >
           {leading ?? (
             <AppText variant="title" color="onHeader" role="heading" className="px-3">

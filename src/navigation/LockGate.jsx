@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import { useAppearance } from '../context/AppearanceContext';
 import { selectHasRecords, selectIsCoverShown, selectLockStatus } from '../features/Lock/lockSlice';
 import { BrandBackdrop } from '../screens/Lock/BrandBackdrop';
+import { CrashBoundary } from '../screens/Lock/CrashBoundary';
 import { LockScreen } from '../screens/Lock/LockScreen';
 import { WelcomeScreen } from '../screens/Welcome/WelcomeScreen';
 import { AppNavigator } from './AppNavigator';
@@ -27,7 +28,9 @@ export function LockGate() {
           collapsable={false}
           className={`flex-1 ${isLocked ? 'pointer-events-none opacity-0' : ''}`}
         >
-          <AppNavigator />
+          <CrashBoundary>
+            <AppNavigator />
+          </CrashBoundary>
         </View>
       )}
       {status === 'firstRun' && <WelcomeScreen />}

@@ -1,25 +1,47 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { usePreventScreenCapture } from '../../hooks/usePreventScreenCapture';
+import { IconButton } from '../IconButton';
 import { PageImage } from './PageImage';
 import { VaultPage } from './VaultPage';
 import { ZoomablePage } from './ZoomablePage';
 
-/** A framed, zoomable view of one draft or stored `page`. `children` go below it, in the frame. */
-export function PagePreview({ page, label, height = 320, children }) {
+/**
+ * The top of one draft or stored `page`, which expands to the whole page. `children` go below it,
+ * inside the frame.
+ */
+export function PagePreview({ page, label, collapsedHeight = 280, children }) {
+  const { t } = useTranslation();
   const canDraw = usePreventScreenCapture();
+  const [isExpanded, setIsExpanded] = useState(false);
+
   return (
     <View className="rounded-card bg-surfaceMuted p-2.5">
-      <View style={{ height }}>
-        {canDraw && (
-          <ZoomablePage key={label} page={page}>
-            {page.bytes ? (
-              <PageImage bytes={page.bytes} label={label} />
-            ) : (
-              <VaultPage page={page} label={label} />
-            )}
-          </ZoomablePage>
-        )}
+      <View
+        className="min-h-14 overflow-hidden rounded-lg"
+        style={{ maxHeight: isExpanded ? undefined : collapsedHeight }}
+      >
+        <View className="w-full" style={{ aspectRatio: page.width / page.height }}>
+          {canDraw && (
+            <ZoomablePage key={label} page={page}>
+              {page.bytes ? (
+                <PageImage bytes={page.bytes} label={label} />
+              ) : (
+                <VaultPage page={page} label={label} />
+              )}
+            </ZoomablePage>
+          )}
+        </View>
+        <IconButton
+          icon={isExpanded ? 'contract-outline' : 'expand-outline'}
+          color="white"
+          label={t('pages.showWhole')}
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+          className="absolute right-1 top-1 bg-scrim"
+        />
       </View>
       {children}
     </View>

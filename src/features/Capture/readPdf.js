@@ -48,5 +48,5 @@ export const readPdf =
           : (await recognizePageText(services, pageBytes)) || layerText;
         pages.push({ bytes: pageBytes, mime: PAGE_MIME_TYPE, width, height, text, hasTextLayer });
       }
-      return { pages, original: { bytes, mime: PDF_MIME_TYPE, pageCount, password } };
+      return { pages, original: { bytes, mime: PDF_MIME_TYPE, password, hasRemovedPages: false } };
     });

@@ -1,25 +1,18 @@
-/** Stores each page that has `bytes`. A page without them is already a file record. */
-export async function writePages(pages, writeFile) {
-  const fileRecords = [];
+/** Stores each page and original that has `bytes`. One without them is already a file record. */
+export async function writeDocumentFiles({ pages, original }, writeFile) {
+  const pageRecords = [];
   for (const page of pages) {
     const { bytes, mime, width, height } = page;
-    fileRecords.push(bytes ? await writeFile({ bytes, mime, width, height }) : page);
+    pageRecords.push(bytes ? await writeFile({ bytes, mime, width, height }) : page);
   }
-  return fileRecords;
+  return { pages: pageRecords, original: original?.bytes ? await writeFile(original) : original };
 }
 
 /** Stores the files of a new document and returns its record. */
-export async function createDocumentRecord(
-  { crypto, clock },
-  { pages, original, ...fields },
-  writeFile,
-) {
-  return {
-    ...fields,
-    id: crypto.createId(),
-    pages: await writePages(pages, writeFile),
-    original: original ? await writeFile(original) : null,
-    archivedAt: null,
-    createdAt: clock.getNow().toISOString(),
-  };
-}
+export const createDocumentRecord = async ({ crypto, clock }, values, writeFile) => ({
+  ...values,
+  ...(await writeDocumentFiles(values, writeFile)),
+  id: crypto.createId(),
+  archivedAt: null,
+  createdAt: clock.getNow().toISOString(),
+});

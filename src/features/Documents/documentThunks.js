@@ -1,6 +1,6 @@
 import { updateById } from '../../utils/collections';
 import { updateVault } from '../Vault/updateVault';
-import { createDocumentRecord, writePages } from './documentRecords';
+import { createDocumentRecord, writeDocumentFiles } from './documentRecords';
 
 /** Adds a document and, in the same change, archives those in `replacedIds`. */
 export const addDocument =
@@ -18,9 +18,10 @@ export const addDocument =
       }),
     );
 
-export const editDocument = (id, { pages, ...fields }) =>
+export const editDocument = (id, values) =>
   updateVault(async (records, writeFile) => {
-    const changes = pages ? { ...fields, pages: await writePages(pages, writeFile) } : fields;
+    const document = { ...records.documents.find((record) => record.id === id), ...values };
+    const changes = { ...values, ...(await writeDocumentFiles(document, writeFile)) };
     return { ...records, documents: updateById(records.documents, id, changes) };
   });
 

@@ -34,3 +34,6 @@ export const selectPassById = (state, passId) =>
 
 /** The key is in the fragment, which browsers and link previews do not send to any server. */
 export const getPassLink = (viewerUrl, pass) => `${viewerUrl}#${pass.serverPassId}.${pass.key}`;
+
+/** True while the link of a selected `pass` still opens. */
+export const isPassOpen = (pass) => ['active', 'revoking'].includes(pass.state);

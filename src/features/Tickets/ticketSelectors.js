@@ -10,13 +10,15 @@ const OWED_STATUSES = ['warrant', 'court', 'outstanding'];
 
 export const selectLicence = (state) => state.records.licence;
 
-/** Tickets by urgency, then the newest first. */
+/** Orders by status, then an owed ticket by its due date and any other by the newest. */
+const compareTickets = (first, second) =>
+  STATUS_RANKS[first.status] - STATUS_RANKS[second.status] ||
+  (OWED_STATUSES.includes(first.status)
+    ? compareStrings(first.paymentDueDate ?? '', second.paymentDueDate ?? '')
+    : compareStrings(second.issueDate ?? '', first.issueDate ?? ''));
+
 export const selectTickets = createSelector([(state) => state.records.tickets], (tickets) =>
-  [...tickets].sort(
-    (first, second) =>
-      STATUS_RANKS[first.status] - STATUS_RANKS[second.status] ||
-      compareStrings(second.issueDate ?? '', first.issueDate ?? ''),
-  ),
+  [...tickets].sort(compareTickets),
 );
 
 /** `unclearCount` counts the tickets whose status Criss does not know, which the total leaves out. */

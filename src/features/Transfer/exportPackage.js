@@ -48,12 +48,10 @@ export const exportPackage =
   };
 
 /** Leaves out an original that would give a buyer the seller's password or a removed page. */
-function removePrivateOriginal(document) {
-  const { original, pages } = document;
-  return original && (original.password || original.pageCount !== pages.length)
+const removePrivateOriginal = (document) =>
+  document.original?.password || document.original?.hasRemovedPages
     ? { ...document, original: null }
     : document;
-}
 
 export const exportVehicle =
   ({ vehicleId, documentIds, pin }, options) =>

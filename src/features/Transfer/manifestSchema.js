@@ -50,7 +50,11 @@ const document = z.object({
     .min(1)
     .max(MAX_DOCUMENT_PAGE_COUNT),
   original: file
-    .extend({ mime: z.literal(PDF_MIME_TYPE), pageCount: z.int(), password: text.nullable() })
+    .extend({
+      mime: z.literal(PDF_MIME_TYPE),
+      hasRemovedPages: z.boolean(),
+      password: text.nullable(),
+    })
     .nullable(),
   archivedAt: instant.nullable(),
   createdAt: instant,

@@ -42,27 +42,31 @@ export function AddDocumentScreen({ route }) {
   const { saveDocument, replaceSheet } = useSaveDocument(renewedId);
   const task = useTask();
   const draft = useDraft();
-  const [step, setStep] = useState('confirm');
+  const [step, setStep] = useState('capture');
+  const showForm = () => setStep('confirm');
   const hasPages = draft.pages.length > 0;
+  if (!hasPages && step !== 'capture') setStep('capture');
+
   const { fields } = draft.analysis;
   const form = useSuggestedForm(documentFormSchema, {
     vehicleId: vehicleId ?? suggestVehicle(vehicles, fields)?.id ?? '',
     fields: suggestFields(fields, type, renewedDocument),
   });
 
-  const addSharedFiles = useEffectEvent(() => uris && draft.addFiles(() => uris));
+  const addSharedFiles = useEffectEvent(
+    () => uris && draft.addFiles(() => uris, { onAdded: showForm }),
+  );
   useEffect(() => {
     addSharedFiles();
   }, []);
 
-  const showForm = () => setStep('confirm');
   function chooseVehicle(id) {
     form.setValue('vehicleId', id, { shouldDirty: true, shouldValidate: true });
     showForm();
   }
 
   function renderStep() {
-    if (!hasPages || step === 'capture') {
+    if (step === 'capture') {
       return (
         <CaptureStep
           title={t('vehicle.actions.AddDocument')}

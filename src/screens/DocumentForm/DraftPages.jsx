@@ -9,7 +9,7 @@ import { ErrorNotice } from '../../components/ErrorNotice';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 
-const PREVIEW_HEIGHT = 190;
+const PREVIEW_HEIGHT = 170;
 
 /** Shows one page of `draft` at a time, with controls to rotate, reorder, remove and add pages. */
 export function DraftPages({ draft, onAddPages }) {
@@ -53,7 +53,7 @@ export function DraftPages({ draft, onAddPages }) {
       <PagePreview
         page={draft.pages[pageIndex]}
         label={t('progress.page', { current: pageIndex + 1, total: pageCount })}
-        height={PREVIEW_HEIGHT}
+        collapsedHeight={PREVIEW_HEIGHT}
       >
         <PageStepper pageIndex={pageIndex} pageCount={pageCount} onChange={setSelectedIndex} />
         <View className="-mb-1.5 flex-row flex-wrap justify-evenly pt-1">

@@ -26,14 +26,17 @@ export function EditDocumentScreen({ navigation, route }) {
   const showSuccess = useSuccessToast();
   const task = useTask();
   const document = useRecord(selectDocumentById, route.params.documentId);
-  const draft = useDraft(document.pages);
+  const draft = useDraft({ pages: document.pages, original: document.original });
   const [isCapturing, setIsCapturing] = useState(false);
+  if (draft.pages.length === 0 && !isCapturing) setIsCapturing(true);
   const form = useValidatedForm(documentFormSchema, {
     defaultValues: { vehicleId: document.vehicleId, fields: createDocumentFormValues(document) },
   });
 
   async function saveChanges({ fields }) {
-    await dispatch(editDocument(document.id, { ...fields, pages: draft.pages }));
+    await dispatch(
+      editDocument(document.id, { ...fields, pages: draft.pages, original: draft.files.original }),
+    );
     showSuccess(t('common.changesSaved'));
     navigation.dispatch(SAVED_BACK_ACTION);
   }
@@ -43,9 +46,9 @@ export function EditDocumentScreen({ navigation, route }) {
     <>
       <DiscardGuard
         isDirty={form.formState.isDirty || draft.pages !== document.pages}
-        onBack={isCapturing ? stopCapturing : undefined}
+        onBack={isCapturing && draft.pages.length > 0 ? stopCapturing : undefined}
       />
-      {isCapturing || draft.pages.length === 0 ? (
+      {isCapturing ? (
         <CaptureStep title={t('pages.add')} draft={draft} onDone={stopCapturing} />
       ) : (
         <Screen

@@ -9,16 +9,22 @@ import { useTask } from '../../hooks/useTask';
 const EMPTY_FILES = { pages: [], original: null, source: null };
 
 /** The pages of a document that is being added or edited. Their bytes stay out of Redux. */
-export function useDraft(storedPages = EMPTY_FILES.pages) {
+export function useDraft(storedFiles) {
   const dispatch = useDispatch();
   const task = useTask();
-  const [files, setFiles] = useState({ ...EMPTY_FILES, pages: storedPages });
+  const [files, setFiles] = useState({ ...EMPTY_FILES, ...storedFiles });
   const [passwordPrompt, setPasswordPrompt] = useState(null);
   const { pages } = files;
   const analysis = useMemo(() => dispatch(analyzePages(pages)), [dispatch, pages]);
 
-  const setPages = (nextPages) =>
-    setFiles(nextPages.length > 0 ? { ...files, pages: nextPages } : EMPTY_FILES);
+  const setPages = (nextPages) => setFiles({ ...files, pages: nextPages });
+
+  function removePage(index) {
+    const original = files.original && { ...files.original, hasRemovedPages: true };
+    setFiles(
+      pages.length > 1 ? { ...files, original, pages: pages.toSpliced(index, 1) } : EMPTY_FILES,
+    );
+  }
 
   /** Resolves with the password that the user types, or with null when `signal` is aborted. */
   async function promptForPassword(isRetry, signal) {
@@ -62,6 +68,6 @@ export function useDraft(storedPages = EMPTY_FILES.pages) {
       ),
     swapPages: (index, otherIndex) =>
       setPages(pages.with(index, pages[otherIndex]).with(otherIndex, pages[index])),
-    removePage: (index) => setPages(pages.toSpliced(index, 1)),
+    removePage,
   };
 }

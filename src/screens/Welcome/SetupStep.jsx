@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { RowCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -79,10 +80,13 @@ export function SetupStep() {
       <RowCard>
         <SwitchRow
           title={t('alerts.title')}
-          subtitle={`${t('welcome.alertsStart')} ${t('alerts.storage')}`}
+          subtitle={t('welcome.alertsStart')}
           isOn={alertsOptIn}
           onChange={setAlertsOptIn}
         />
+        <AppText variant="caption" color="textMuted" className="py-3">
+          {t('alerts.storage')}
+        </AppText>
       </RowCard>
     </Screen>
   );
