@@ -8,7 +8,6 @@ import {
   findSignificantBefore,
   getTokensBefore,
   hasRole,
-  isDateLabel,
   isLowercaseWord,
   isProse,
   isSubject,
@@ -16,6 +15,7 @@ import {
 import { RANKS } from './rankPeriod';
 import { spansStandardTerm } from './terms';
 
+const MAX_ROW_DISTANCE = 3;
 const TERM_ROLES = ['period', 'validity', 'expiry', 'start'];
 
 const LIMIT_PATTERN = /^(?:within|than|exceed|exceeding|least)$/i;
@@ -38,29 +38,32 @@ function findDurationLabel(duration) {
   return findLabelBeside(duration) ?? cellAbove?.tokens.findLast(isOpenLabel);
 }
 
-/** Tells whether `duration` is the document's term, as opposed to a notice period or a limit. */
+/** Detects `within 14 days`, `7 days before` and `7 days notice`. */
+function isLimit(duration) {
+  const [previous, next] = [findSignificantBefore(duration), findSignificantAfter(duration)];
+  if (LIMIT_PATTERN.test(previous?.text ?? '')) return true;
+  return next?.cell === duration.cell && (hasRole(next, 'unrelated') || /^notice/i.test(next.text));
+}
+
+/** Tells whether `duration` is the term of the document that begins at the mention `start`. */
 function isTerm(duration, start, type) {
   const label = findDurationLabel(duration);
   const termLabel = hasRole(label, ...TERM_ROLES) ? label : undefined;
-  const [previous, next] = [findSignificantBefore(duration), findSignificantAfter(duration)];
   const { isForeign, isDoubtful, isOwn } = describeOwner(duration, termLabel, type);
-  const isLimit =
-    LIMIT_PATTERN.test(previous?.text ?? '') ||
-    (next?.cell === duration.cell && (hasRole(next, 'unrelated') || /^notice/i.test(next.text)));
-  if (isForeign || isLimit) return false;
+  if (isForeign || isLimit(duration)) return false;
 
-  if (duration.isFormField) return true;
-  const followsFor = /^for$/i.test(getTokensBefore(duration)[0]?.text ?? '');
-  const adjoinsStart = previous === start.token || (next !== undefined && next === start.label);
-  if (adjoinsStart) return true;
-  const isNearStart = Math.abs(duration.row.index - start.token.row.index) <= 3;
+  const next = findSignificantAfter(duration);
+  const adjoinsStart = findSignificantBefore(duration) === start.token || next === start.label;
+  if (duration.isFormField || adjoinsStart) return true;
+
+  const isNearStart = Math.abs(duration.row.index - start.token.row.index) <= MAX_ROW_DISTANCE;
   if (termLabel) return isOwn || (!isDoubtful && (isNearStart || !isProse(termLabel.cell)));
-  const namesCover = (token) => isSubject(token) && hasRole(token, type, 'document');
-
-  const precedesStartLabel = isDateLabel(next) && hasRole(next, 'from', 'start');
-  if (namesCover(next) && next.cell === duration.cell)
+  // `30-day cover note`
+  if (isSubject(next) && hasRole(next, type, 'document') && next.cell === duration.cell) {
     return isNearStart || !duration.cell.tokens.some(isLowercaseWord);
-  return isNearStart && followsFor && (isOwn || precedesStartLabel);
+  }
+  const followsFor = /^for$/i.test(getTokensBefore(duration)[0]?.text ?? '');
+  return isNearStart && followsFor && (isOwn || hasRole(next, 'from', 'start'));
 }
 
 /** Returns a `{start, duration}` period for each duration that states the document's term. */
@@ -75,7 +78,7 @@ export function listDurationPeriods(tokens, mentions, type) {
     .map((duration) => createPeriod({ start, duration }));
 }
 
-/** Returns the labels with one of `roles` for which no date was found. */
+/** Returns the labels with one of `roles` for which no value was found. */
 export function listDetachedLabels(tokens, mentions, ...roles) {
   const assignedCells = new Set(mentions.map(({ label }) => label?.cell));
   return tokens.filter(
@@ -83,7 +86,8 @@ export function listDetachedLabels(tokens, mentions, ...roles) {
       hasRole(token, ...roles) &&
       !assignedCells.has(token.cell) &&
       !token.cell.tokens.some(isLowercaseWord) &&
-      !endsSentence(token),
+      !endsSentence(token) &&
+      findSignificantAfter(token)?.kind !== 'duration',
   );
 }
 

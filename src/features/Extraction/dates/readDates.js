@@ -22,10 +22,10 @@ function listBestPeriods(tokens, mentions, type) {
   const printedPeriods = keepHighest(rankedPeriods, ({ rank }) => rank);
   if (printedPeriods[0]?.rank > RANKS.weak) return printedPeriods;
 
-  const durationPeriods = listDurationPeriods(tokens, mentions, type);
-  if (durationPeriods.length > 0) return durationPeriods;
-  // An expiry label with no date means that the true expiry was not read.
+  // An expiry label with no value means that the true expiry was not read.
   const isExpiryUnread = listDetachedLabels(tokens, mentions, 'expiry').length > 0;
+  const durationPeriods = isExpiryUnread ? [] : listDurationPeriods(tokens, mentions, type);
+  if (durationPeriods.length > 0) return durationPeriods;
   const weakPeriods = printedPeriods.filter(
     ({ start, end }) => !isExpiryUnread || spansStandardTerm(start, end),
   );

@@ -1,6 +1,7 @@
 import {
   getCellText,
   getRowsBelow,
+  getTokensBefore,
   hasRole,
   isFieldLabel,
   isLowercaseWord,
@@ -24,8 +25,8 @@ const VIN_PATTERN = /\b(?=\d*[A-Z])[A-HJ-NPR-Z\d]{13}\d{4}\b/;
 
 /** Detects a cell such as `No. F0000001` beside or under the title of a certificate. */
 function isNumberOfTitle({ text, cell, row, start }) {
-  if (start !== cell.start || !/^(?:no|#)$/i.test(text) || / .* /.test(getCellText(cell)))
-    return false;
+  const isNumberSign = start === cell.start && /^(?:no|#)$/i.test(text);
+  if (!isNumberSign || getCellText(cell).split(' ').length > 2) return false;
   const titleCell = row.cells[cell.index - 1] ?? row.previous?.cells[0];
   return titleCell !== undefined && /certificate|cover note/i.test(getCellText(titleCell));
 }
@@ -38,6 +39,17 @@ function getFieldRole(token) {
   if (!isCaption || token.cell.tokens.indexOf(token) > 1) return undefined;
   if (/^(?:registration|reg|rego)$/i.test(token.text)) return 'plate';
   return /^(?:vehicle|car)$/i.test(token.text) ? 'description' : undefined;
+}
+
+/** Detects `Previous Plate No.`, and a label word inside a sentence. */
+function isDisqualified(token) {
+  const qualifiers = getTokensBefore(token)
+    .slice(0, 2)
+    .filter(({ cell }) => cell === token.cell);
+  const mayBeProse = /^[a-z]/.test(token.text) && !token.gapAfter.includes(':');
+  return qualifiers.some(
+    (other) => hasRole(other, 'previous') || (mayBeProse && isLowercaseWord(other)),
+  );
 }
 
 /** Returns the text of each cell from the row of `label` to the end of a short table under it. */
@@ -54,14 +66,7 @@ function findDatedDescription(text, today) {
 
 /** Returns the certificate number and the vehicle's details from a parsed text. */
 export function readLabelledFields({ tokens }, today) {
-  const labels = tokens.filter((token) => {
-    const qualifiers = token.row.tokens.slice(Math.max(0, token.index - 2), token.index);
-    const disqualifies = (other) =>
-      other.cell === token.cell &&
-      (hasRole(other, 'previous') ||
-        (isLowercaseWord(other) && /^[a-z]/.test(token.text) && !token.gapAfter.includes(':')));
-    return getFieldRole(token) && !qualifiers.some(disqualifies);
-  });
+  const labels = tokens.filter((token) => getFieldRole(token) && !isDisqualified(token));
 
   function readField(role, parseValue, listTexts = listValueTexts) {
     for (const label of labels.filter((token) => getFieldRole(token) === role)) {

@@ -34,7 +34,9 @@ function findNearestLabel(value) {
   const words = between.filter((token) => isWord(token) && !isNoise(token));
   if (words.length === 0) {
     const outerLabel = hasRole(label, 'unspecified') ? findNearestLabel(label) : undefined;
-    return outerLabel?.cell === label.cell || isPreposition(outerLabel) ? outerLabel : label;
+    const completesOuterLabel =
+      outerLabel && (outerLabel.cell === label.cell || !/date/i.test(outerLabel.text));
+    return completesOuterLabel ? outerLabel : label;
   }
   const isSeparated =
     value.cell !== label.cell || value.gapBefore.includes(':') || /[/(]/.test(label.gapAfter);

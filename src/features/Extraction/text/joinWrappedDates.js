@@ -4,7 +4,7 @@ import { ORDINAL_SOURCE } from '../vocabulary/numberWords';
 
 const DAY = `(?:\\d{1,2}(?:st|nd|rd|th)?|${ORDINAL_SOURCE})`;
 const MONTH = `(?:${MONTH_SOURCES.join('|')})`;
-const AFTER_PREPOSITION = '(?<=(?:\\b(?:to|on|of|the|from|until|till|through|expires)|[-:]) )';
+const AFTER_PREPOSITION = '(?<=(?:\\b(?:to|on|of|the|from|until|till|through|expires|date)|[-:]) )';
 // The first part of a date, at the end of a cell. A number alone counts only after a preposition.
 const DATE_HEADS = [
   `${AFTER_PREPOSITION}(?:${DAY}(?: day)?(?: of)?|\\d{1,4}[/-](?:\\d{1,2}[/-])?)`,

@@ -28,6 +28,7 @@ export const normalizeLines = (text) =>
     .replace(/(?<=\d[/.-]?)\|(?=[/.-]\d|\d[/.-]\d{4})|(?<=[/.-]\d)\|(?=[/.-])/g, '1')
     .replace(/ \| /g, replaceWithSpaces)
     .replace(/\|/g, '  ')
+    .replace(/(?<=\d{4})t0(?=\d)/gi, 'to')
     .replace(SPACED_DATE_PATTERN, closeSpacedDate)
     .split(/\r\n|[\n\r\f\v\u0085\u2028\u2029]/)
     .map((line) => expandTabs(line).trimEnd())

@@ -9,6 +9,7 @@ const MISREAD_LETTERS = {
   e: '[ec]',
   g: '[gq6]',
   i: '[l1i]',
+  j: '[j39]',
   l: '[l1i]',
   m: '(?:m|rn)',
   o: '[o0]',
@@ -36,112 +37,94 @@ const NOT_A_TIME =
   '(?![:.]\\d| ?(?:[ap]\\.?m\\b|(?<=12 ?)(?:noon|midnight)|h(?:ou)?rs|days|months))';
 const SPLIT_YEAR = `(?:2 0\\d\\d|20 [2-4]\\d|20\\d \\d)(?![/-]\\d)${NOT_A_TIME}`;
 const YEAR = `(${FOUR_DIGIT_YEAR}|${SPLIT_YEAR}|(?:\\d[\\doilzsb]|z\\d)${NOT_A_TIME})`;
+const LEADING_YEAR = `(${FOUR_DIGIT_YEAR}|2 0\\d\\d|20\\d \\d|20 [23]\\d)`;
+const END_OF_DAY_PART = '(?:(?![a-z\\d])|(?<=\\d\\d)(?=20\\d\\d))';
+// Spellings without clear separators allow no misread digits.
+const PAIR = '(\\d\\d)';
+const PLAIN_YEAR = '(20\\d\\d)';
 
 const SEPARATOR = '(?: {0,2}[/-] {0,2}| ?\\. ?|,)';
 const NAME_SEPARATOR = "\\.? {0,3}(?:[/,'-] {0,2})?";
 const MISREAD_SLASH = '[/17il!]';
-const SPACES = ' {1,10}';
+const SPACES = ' {1,16}';
 
-// A date may follow a word directly, as in `From01/02/2026`, but not be part of a longer code.
-const START = '(?:(?<![a-z\\d])|(?<=[a-z]{2})(?=\\d)|(?<=\\dto))(?<![a-z\\d]/)';
+// A date may follow a word directly, as in `From01/02/2026`, but not continue a code or a time.
+const START = '(?:(?<![a-z\\d])|(?<=[a-z]{2})(?=\\d)|(?<=\\dto))(?<![a-z\\d]/|\\b\\d\\d?:)';
 const END = '(?:(?![a-z\\d])|(?=t\\d|[a-z]{2})(?<=\\d\\d)|(?=\\d\\d:\\d\\d))(?!/\\w)';
 // Spellings that resemble other numbers, or the remains of a misread date, must stand alone.
 const ISOLATED_START = '(?:(?<![^ :(])|(?<=date))(?<!\\b\\d{1,2} ?[/.,-] |/ )';
 const ISOLATED_END = '(?=[.,;)]?(?: |$))(?! ?[/.,]\\S| \\S{1,2}(?: {2}|$)(?<![a-z]{2} *))';
 
-const createPattern = (source) => new RegExp(START + source + END, 'gi');
-const createIsolatedPattern = (source) => new RegExp(ISOLATED_START + source + ISOLATED_END, 'gi');
+// In `5 May 14, 2027` and `2015 May 14, 2027`, the first number is not part of the date.
+const NOT_BEFORE_YEAR = `(?!(?<= \\d\\d?)(?:st|nd|rd|th)?(?:, ?20\\d\\d\\b| 20\\d\\d\\b(?! [a-z]{3} \\d\\d?\\b(?!,? 20))))`;
+
+const createSpelling = (parts, source) => ({
+  parts: parts.split(' '),
+  pattern: new RegExp(START + source + END, 'gi'),
+});
+
+const createIsolatedSpelling = (parts, source) => ({
+  parts: parts.split(' '),
+  pattern: new RegExp(ISOLATED_START + source + ISOLATED_END, 'gi'),
+});
+
+const createTentativeSpelling = (parts, source) => ({
+  ...createIsolatedSpelling(parts, source),
+  isTentative: true,
+});
 
 /**
  * Date spellings, in order of precedence. `parts` names the capture groups; `first` and `second`
- * are a day and a month in unknown order. A match of a `isTentative` spelling is a date only if it
+ * are a day and a month in unknown order. A match of a tentative spelling is a date only if it
  * parses; any other match that fails to parse is an unreadable date.
  */
 export const DATE_PATTERNS = [
-  {
-    pattern: createPattern(
-      `(${FOUR_DIGIT_YEAR}|2 0\\d\\d|20\\d \\d|20 [23]\\d)${SEPARATOR}${NUMBER}${SEPARATOR}${NUMBER}`,
-    ),
-    parts: ['year', 'month', 'day'],
-  },
-  {
-    pattern: createPattern(`${NUMBER}${SEPARATOR}${NUMBER}${SEPARATOR}${YEAR}`),
-    parts: ['first', 'second', 'year'],
-  },
-  {
-    pattern: createPattern(
-      `${DAY}(?: day)?(?: of)?${NAME_SEPARATOR}${MONTH}${NAME_SEPARATOR}${YEAR}(?!(?:st|nd|rd|th)?,? ?${FOUR_DIGIT_YEAR}\\b(?! ?h))`,
-    ),
-    parts: ['day', 'monthName', 'year'],
-  },
-  {
-    pattern: createPattern(
-      `${MONTH}${NAME_SEPARATOR}(?:the )?${DAY}(?:(?![a-z\\d])|(?<=\\d\\d)(?=20\\d\\d))${NAME_SEPARATOR}${YEAR}`,
-    ),
-    parts: ['monthName', 'day', 'year'],
-  },
-  {
-    pattern: createPattern(
-      `${FULL_YEAR}(?:${SEPARATOR}| )?${MONTH}(?:${SEPARATOR}| )?${NUMBER}${NOT_A_TIME}`,
-    ),
-    parts: ['year', 'monthName', 'day'],
-  },
-  {
-    pattern: createIsolatedPattern(
-      `(20\\d\\d)(?:${SPACES}(?=\\d\\d )|(?=\\d{4}))(\\d\\d) {0,10}(\\d\\d)`,
-    ),
-    parts: ['year', 'month', 'day'],
-    isTentative: true,
-  },
-  {
-    pattern: createIsolatedPattern(`(20\\d\\d)${MISREAD_SLASH}(\\d\\d)${MISREAD_SLASH}(\\d\\d)`),
-    parts: ['year', 'month', 'day'],
-    isTentative: true,
-  },
-  {
-    pattern: createIsolatedPattern(`(\\d\\d)${MISREAD_SLASH}(\\d\\d)${MISREAD_SLASH}(20\\d\\d)`),
-    parts: ['first', 'second', 'year'],
-    isTentative: true,
-  },
-  {
-    pattern: createIsolatedPattern(
-      `(\\d\\d)(?:${SPACES}(?=\\d\\d )|(?=\\d{6}))(\\d\\d) {0,10}(20\\d\\d)`,
-    ),
-    parts: ['first', 'second', 'year'],
-    isTentative: true,
-  },
-  {
-    pattern: createIsolatedPattern('(?<!\\d )(\\d\\d) (\\d\\d) (\\d\\d)(?! \\d)'),
-    parts: ['first', 'second', 'year'],
-    isTentative: true,
-  },
-  {
-    pattern: createIsolatedPattern(`${DAY} ${SPACES}${MONTH} ${SPACES}${FULL_YEAR}`),
-    parts: ['day', 'monthName', 'year'],
-  },
-  {
-    pattern: createIsolatedPattern(`${FULL_YEAR}(?:${SEPARATOR}|[ il1])?${MONTH}`),
-    parts: ['year', 'monthName'],
-  },
-  {
-    pattern: createIsolatedPattern(
-      `${MONTH}${NAME_SEPARATOR}(${FOUR_DIGIT_YEAR}|(?<=[/'-])\\d\\d)`,
-    ),
-    parts: ['monthName', 'year'],
-  },
-  {
-    pattern: createIsolatedPattern(`${NUMBER} ?[/.-] ?${FULL_YEAR}`),
-    parts: ['month', 'year'],
-    isTentative: true,
-  },
-  {
-    pattern: createIsolatedPattern('(\\d\\d)/([23]\\d)'),
-    parts: ['month', 'year'],
-    isTentative: true,
-  },
-  {
-    pattern: createIsolatedPattern(`${FULL_YEAR}[/-](${TWO_DIGITS})`),
-    parts: ['year', 'month'],
-    isTentative: true,
-  },
+  // 2027/09/14
+  createSpelling('year month day', [LEADING_YEAR, NUMBER, NUMBER].join(SEPARATOR)),
+  // 14/09/2027, 9-14-27
+  createSpelling('first second year', [NUMBER, NUMBER, YEAR].join(SEPARATOR)),
+  // 14-Sep-27, 14th day of September, 2027
+  createSpelling(
+    'day monthName year',
+    [`${DAY}(?: day)?(?: of)?`, MONTH, YEAR].join(NAME_SEPARATOR) + NOT_BEFORE_YEAR,
+  ),
+  // September 14, 2027, SEP142027
+  createSpelling(
+    'monthName day year',
+    [MONTH, `(?:the )?${DAY}${END_OF_DAY_PART}`, YEAR].join(NAME_SEPARATOR),
+  ),
+  // 2027/SEP/14
+  createSpelling(
+    'year monthName day',
+    [FULL_YEAR, MONTH, NUMBER].join(`(?:${SEPARATOR}| )?`) + NOT_A_TIME + NOT_BEFORE_YEAR,
+  ),
+  // 2027 09 14, 20270914
+  createTentativeSpelling(
+    'year month day',
+    `${[PLAIN_YEAR, PAIR, PAIR].join(SPACES)}(?!${SPACES}20\\d\\d$)`,
+  ),
+  createTentativeSpelling('year month day', PLAIN_YEAR + PAIR + PAIR),
+  // 2027109114, 1410912027
+  createTentativeSpelling('year month day', [PLAIN_YEAR, PAIR, PAIR].join(MISREAD_SLASH)),
+  createTentativeSpelling('first second year', [PAIR, PAIR, PLAIN_YEAR].join(MISREAD_SLASH)),
+  // 14 09 2027, 14092027, 14 09 27
+  createTentativeSpelling('first second year', [PAIR, PAIR, PLAIN_YEAR].join(SPACES)),
+  createTentativeSpelling('first second year', PAIR + PAIR + PLAIN_YEAR),
+  createTentativeSpelling('first second year', `(?<!\\d )${PAIR} ${PAIR} ${PAIR}(?! \\d)`),
+  // 14    September    2027
+  createIsolatedSpelling('day monthName year', [DAY, MONTH, FULL_YEAR].join(` ${SPACES}`)),
+  // 2027/SEP
+  createIsolatedSpelling(
+    'year monthName',
+    `${FULL_YEAR}(?:${SEPARATOR}|[ il1])?${MONTH}(?! \\d\\d?\\b[^/.:-])`,
+  ),
+  // September 2027, SEP-27
+  createIsolatedSpelling(
+    'monthName year',
+    `${MONTH}${NAME_SEPARATOR}(${FOUR_DIGIT_YEAR}|(?<=[/'-])\\d\\d)`,
+  ),
+  // 09/2027, 09/27, 2027-09
+  createTentativeSpelling('month year', `${NUMBER} ?[/.-] ?${FULL_YEAR}`),
+  createTentativeSpelling('month year', `${PAIR}/([23]\\d)`),
+  createTentativeSpelling('year month', `${FULL_YEAR}[/-](${TWO_DIGITS})`),
 ];

@@ -54,6 +54,19 @@ function createToken(match, { parts: partNames, isTentative = false }) {
   };
 }
 
+/** Returns the search with the leftmost match from `position`. Matches further on are reused. */
+function findEarliestSearch(searches, line, position) {
+  let earliest = null;
+  for (const search of searches) {
+    if (search.match === undefined || search.match?.index < position) {
+      search.spelling.pattern.lastIndex = position;
+      search.match = search.spelling.pattern.exec(line);
+    }
+    if (search.match && (!earliest || search.match.index < earliest.match.index)) earliest = search;
+  }
+  return earliest;
+}
+
 /**
  * Returns the dates in `line`, left to right. `readings` holds the value of a date under each
  * order of its parts: `dayFirst`, `monthFirst` and `yearFirst`.
@@ -62,19 +75,11 @@ export function findDates(line) {
   if (!/\d\D*\d/.test(line)) return [];
   const searches = DATE_PATTERNS.map((spelling) => ({ spelling, match: undefined }));
   const tokens = [];
-  let position = 0;
-  for (;;) {
-    let earliest = null;
-    for (const search of searches) {
-      if (search.match === undefined || search.match?.index < position) {
-        search.spelling.pattern.lastIndex = position;
-        search.match = search.spelling.pattern.exec(line);
-      }
-      if (search.match && !(earliest?.match.index <= search.match.index)) earliest = search;
-    }
-    if (!earliest) return tokens;
-    const token = createToken(earliest.match, earliest.spelling);
+  let search = findEarliestSearch(searches, line, 0);
+  while (search) {
+    const token = createToken(search.match, search.spelling);
     if (token) tokens.push(token);
-    position = token?.end ?? earliest.match.index + 1;
+    search = findEarliestSearch(searches, line, token?.end ?? search.match.index + 1);
   }
+  return tokens;
 }
