@@ -10,7 +10,7 @@ async function startWorker() {
     langPath: baseUrl,
     cacheMethod: 'none',
   });
-  await worker.setParameters({ tessedit_pageseg_mode: PSM.SPARSE_TEXT });
+  await worker.setParameters({ tessedit_pageseg_mode: PSM.SINGLE_BLOCK });
   return worker;
 }
 
@@ -22,7 +22,7 @@ export function createBrowserOcr(fileSystem) {
       const worker = await workerPromise;
       const { data } = await worker.recognize(
         await readBlob(fileSystem, uri),
-        {},
+        { rotateAuto: true },
         { blocks: true },
       );
       return data.blocks

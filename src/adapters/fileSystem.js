@@ -2,6 +2,9 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 const getDirectoryUri = (directory) => directory.uri.replace(/\/$/, '');
 
+// Expo modules identify a typed array by its constructor's name, and throw for a `Buffer`.
+const createPlainView = (bytes) => new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.length);
+
 function prepareFile(uri) {
   const file = new File(uri);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
@@ -46,14 +49,14 @@ export const createFileSystemAdapter = () => ({
 
   async writeFile(uri, bytes) {
     const file = prepareFile(uri);
-    await file.write(bytes);
+    await file.write(createPlainView(bytes));
     assertFileSize(file, bytes.length);
   },
 
   async appendFile(uri, bytes) {
     const file = new File(uri);
     const expectedByteCount = file.size + bytes.length;
-    await file.write(bytes, { append: true });
+    await file.write(createPlainView(bytes), { append: true });
     assertFileSize(file, expectedByteCount);
   },
 

@@ -53,3 +53,11 @@ test('rejects a short write', async () => {
     'one must be 9 bytes, found 3',
   );
 });
+
+test('passes a Buffer to the native module as a plain Uint8Array', async () => {
+  const writeSpy = jest.spyOn(File.prototype, 'write');
+
+  await fileSystem.writeFile(uri, Buffer.from('abc'));
+
+  expect(writeSpy.mock.lastCall[0].constructor.name).toBe('Uint8Array');
+});

@@ -1,8 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 
 import { pickers } from './pickers';
 
+jest.mock('expo-application', () => ({ applicationId: 'app.criss.wallet' }));
 jest.mock('expo-document-picker');
 jest.mock('expo-image-picker');
 
@@ -30,3 +32,12 @@ test.each([[null], [{ code: 'ERR', message: 'failed' }]])(
     expect(await pickers.getPendingPhotoUris()).toEqual([]);
   },
 );
+
+test('deletes the copy that iOS makes of a picked file', async () => {
+  const copy = new File(Paths.document.parentDirectory, 'tmp/app.criss.wallet-Inbox/policy.pdf');
+  copy.create({ intermediates: true });
+
+  await pickers.pickFile('application/pdf');
+
+  expect(copy.exists).toBe(false);
+});

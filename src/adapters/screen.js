@@ -5,6 +5,7 @@ import * as ScreenCapture from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
 const MAX_BLUR_INTENSITY = 1;
+const TASK_SWITCHER_KEY = 'task-switcher';
 const brightnessMutex = new Mutex();
 let previousBrightness = null;
 
@@ -12,11 +13,16 @@ export const screen = {
   preventCapture: (key) => ScreenCapture.preventScreenCaptureAsync(key),
   allowCapture: (key) => ScreenCapture.allowScreenCaptureAsync(key),
 
-  // On Android only the capture block hides the recents thumbnail.
-  hideFromTaskSwitcher: () =>
-    Platform.OS === 'android'
-      ? ScreenCapture.preventScreenCaptureAsync('task-switcher')
-      : ScreenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY),
+  async hideFromTaskSwitcher() {
+    if (Platform.OS !== 'android') {
+      await ScreenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY);
+      return;
+    }
+    // Only the capture block hides the recents thumbnail. The library skips a key that it already
+    // holds, although a recreated activity has lost the block, so the key is released first.
+    await ScreenCapture.allowScreenCaptureAsync(TASK_SWITCHER_KEY);
+    await ScreenCapture.preventScreenCaptureAsync(TASK_SWITCHER_KEY);
+  },
 
   preventSleep: (tag) => activateKeepAwakeAsync(tag),
   allowSleep: (tag) => deactivateKeepAwake(tag),

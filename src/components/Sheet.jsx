@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
@@ -33,10 +33,10 @@ export function Sheet({ title, onClose, children }) {
       onRequestClose={onClose}
     >
       <ThemeView className="flex-1 bg-scrim">
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
+        {/* Not a Pressable, which would take the focus that belongs in the sheet. */}
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
           className="grow"
           style={{ minHeight: insets.top + 24 }}
         />

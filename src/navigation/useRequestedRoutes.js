@@ -26,8 +26,8 @@ export function useRequestedRoutes(navigationRef) {
   // A layout effect, so that the screen below Officer Mode is never painted.
   useLayoutEffect(() => {
     if (!isReady || !isOfficerModeRequested) return;
-    if (navigationRef.getCurrentRoute().name !== 'OfficerMode')
-      navigationRef.navigate('OfficerMode');
+    // If Officer Mode was left open, this clears its vehicle: the driver may be in another today.
+    navigationRef.navigate('OfficerMode');
     dispatch(officerModeRequestHandled());
   }, [isReady, isOfficerModeRequested, navigationRef, dispatch]);
 

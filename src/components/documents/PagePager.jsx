@@ -15,19 +15,18 @@ export function PagePager({ pages, pageIndex, onPageChange, getLabel, skeletonFi
   const canDraw = usePreventScreenCapture();
   const [hasDrawnPage, setHasDrawnPage] = useState(false);
   const [zoomedPageId, setZoomedPageId] = useState(null);
+  // Leaving a page ends its zoom.
+  if (zoomedPageId && zoomedPageId !== pages[pageIndex].id) setZoomedPageId(null);
   const isMounted = (index) => canDraw && Math.abs(index - pageIndex) <= (hasDrawnPage ? 1 : 0);
 
   return (
-    <Pager
-      pageIndex={pageIndex}
-      onPageChange={onPageChange}
-      isScrollEnabled={zoomedPageId !== pages[pageIndex].id}
-    >
+    <Pager pageIndex={pageIndex} onPageChange={onPageChange} isScrollEnabled={!zoomedPageId}>
       {pages.map((page, index) => (
         <View key={page.id} collapsable={false} className="h-full w-full px-5">
           {isMounted(index) && (
             <ZoomablePage
               page={page}
+              isZoomed={page.id === zoomedPageId}
               onZoomChange={(isZoomed) => setZoomedPageId(isZoomed ? page.id : null)}
             >
               <VaultPage

@@ -16,6 +16,7 @@ export function PagePreview({ page, label, collapsedHeight = 280, children }) {
   const { t } = useTranslation();
   const canDraw = usePreventScreenCapture();
   const [isExpanded, setIsExpanded] = useState(false);
+  const [zoomedPage, setZoomedPage] = useState(null);
 
   return (
     <View className="rounded-card bg-surfaceMuted p-2.5">
@@ -25,7 +26,11 @@ export function PagePreview({ page, label, collapsedHeight = 280, children }) {
       >
         <View className="w-full" style={{ aspectRatio: page.width / page.height }}>
           {canDraw && (
-            <ZoomablePage key={label} page={page}>
+            <ZoomablePage
+              page={page}
+              isZoomed={page === zoomedPage}
+              onZoomChange={(isZoomed) => setZoomedPage(isZoomed ? page : null)}
+            >
               {page.bytes ? (
                 <PageImage bytes={page.bytes} label={label} />
               ) : (

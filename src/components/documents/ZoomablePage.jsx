@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
 
@@ -6,16 +6,14 @@ const MAX_SCALE = 6;
 const MIN_ZOOMED_SCALE = 1.02;
 
 /** Fits `children` to the proportions of `page`, with pinch and double-tap zoom. */
-export function ZoomablePage({ page, onZoomChange, children }) {
+export function ZoomablePage({ page, isZoomed, onZoomChange, children }) {
   const zoomRef = useRef(null);
   const [containerSize, setContainerSize] = useState({ width: 1, height: 1 });
-  const [isZoomed, setIsZoomed] = useState(false);
+  const handleGestureEnd = () => onZoomChange(zoomRef.current?.getState().scale > MIN_ZOOMED_SCALE);
 
-  function handleGestureEnd() {
-    const isNowZoomed = zoomRef.current?.getState().scale > MIN_ZOOMED_SCALE;
-    setIsZoomed(isNowZoomed);
-    onZoomChange?.(isNowZoomed);
-  }
+  useEffect(() => {
+    if (!isZoomed) zoomRef.current.reset(false);
+  }, [isZoomed]);
 
   return (
     <View

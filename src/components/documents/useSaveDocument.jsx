@@ -65,12 +65,20 @@ export function useSaveDocument(renewedId) {
     return replacedIds;
   }
 
+  // A shared file or a reminder can start this flow above another form, which must stay open.
+  function openVehicle(vehicleId) {
+    const earlierRoutes = navigation.getState().routes.slice(0, -1);
+    const origin = earlierRoutes.findLast(({ name }) => name !== 'Document');
+    if (origin.name === 'VehicleDetail') navigation.popTo('VehicleDetail', { vehicleId });
+    else navigation.replace('VehicleDetail', { vehicleId });
+  }
+
   async function saveDocument(values) {
     const replacedIds = await askForReplacedIds(values);
     if (!replacedIds) return;
     await store.dispatch(addDocument(values, replacedIds));
     showSuccess(t('documentForm.saved', { name: getDocumentName(values) }));
-    navigation.popTo('VehicleDetail', { vehicleId: values.vehicleId });
+    openVehicle(values.vehicleId);
   }
 
   return { saveDocument, replaceSheet: question && <ReplaceSheet {...question} /> };

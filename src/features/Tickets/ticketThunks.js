@@ -49,11 +49,12 @@ export const refreshTickets =
     const licence = selectLicence(getState());
     if (!licence) return;
     const tickets = await dispatch(lookUpTickets(licence));
+    const checkedAt = clock.getNow().toISOString();
     await dispatch(
       updateVault((records) =>
         // The licence may have been removed or replaced during the request.
         records.licence?.licenceNo === licence.licenceNo
-          ? storeLookup(records, records.licence, tickets, clock.getNow().toISOString())
+          ? storeLookup(records, records.licence, tickets, checkedAt)
           : records,
       ),
     );

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -13,9 +12,7 @@ import { useOfficerModeExit } from './useOfficerModeExit';
 export function OfficerModeScreen({ navigation, route }) {
   const { t } = useTranslation();
   const vehicles = useSelector(selectVehicles);
-  const [vehicleId, setVehicleId] = useState(
-    vehicles.length === 1 ? vehicles[0].id : route.params?.vehicleId,
-  );
+  const vehicleId = vehicles.length === 1 ? vehicles[0].id : route.params?.vehicleId;
   const vehicle = vehicles.find(({ id }) => id === vehicleId);
   const exitError = useOfficerModeExit(vehicleId);
 
@@ -36,7 +33,7 @@ export function OfficerModeScreen({ navigation, route }) {
   }
   return (
     <ScreenFrame title={t('officer.choosePlate')}>
-      <VehicleChooser onChoose={setVehicleId} />
+      <VehicleChooser onChoose={(id) => navigation.setParams({ vehicleId: id })} />
     </ScreenFrame>
   );
 }

@@ -32,6 +32,18 @@ test('with several vehicles, a second tap chooses the plate', async () => {
   expect(screen.getByText('VALID')).toBeOnTheScreen();
 });
 
+test('asks for the plate again after a re-lock in Officer Mode', async () => {
+  const app = await launchWithVehicle();
+  await seedVehicle(app, { plate: '5678CD', model: 'Probox' });
+  const { phone } = await renderUnlockedApp(app.phone, UNLOCK_LABEL);
+  await pressControl(/Toyota Probox/);
+  await leaveApp(phone, 10_000);
+
+  await pressControl(UNLOCK_LABEL);
+
+  expect(screen.getByText('Which vehicle?')).toBeOnTheScreen();
+});
+
 test('opens over the screen that a re-lock interrupted', async () => {
   const { phone } = await renderWithVehicle({ documents: ALL_PAPERS });
   await leaveApp(phone, 10_000);

@@ -9,6 +9,7 @@ import { SubmitButton } from '../../components/form/SubmitButton';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { suggestVehicleFields } from '../../features/Capture/suggestVehicleFields';
 import { selectNow } from '../../features/Clock/clockSlice';
 import {
   createDocumentFormValues,
@@ -38,7 +39,7 @@ export function AddVehicleScreen({ navigation, route }) {
   const hasPages = draft.pages.length > 0;
 
   const { fields } = draft.analysis;
-  const suggestions = createVehicleFormValues(callerFields ?? fields);
+  const suggestions = createVehicleFormValues(suggestVehicleFields(callerFields ?? fields));
   const vehicle = createVehicleSchema({
     takenPlates: useSelector(selectPlates),
     now: useSelector(selectNow),

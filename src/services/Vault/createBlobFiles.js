@@ -14,7 +14,7 @@ export function createBlobFiles(adapters, directory) {
   const blobDirectory = `${directory}/${BLOB_DIRECTORY_NAME}`;
   const dirtyMarkerUri = `${directory}/${DIRTY_MARKER_NAME}`;
 
-  const markDirty = () => fileSystem.writeFile(dirtyMarkerUri, new Uint8Array(0));
+  const markDirty = () => fileSystem.writeFile(dirtyMarkerUri, new Uint8Array(1));
 
   /** Stores `bytes` and returns the file record: `metadata` with `id`, `sha256` and `byteCount`. */
   async function writeBlob(key, { bytes, id = crypto.createId(), ...metadata }) {
