@@ -3,6 +3,8 @@ const { defineConfig } = require('@playwright/test');
 const { API_PORT, API_URL, PORTAL_PORT, PREVIEW_PORT, PREVIEW_URL } = require('./e2e/support/urls');
 const { findChromium } = require('./scripts/findChromium');
 
+const TOURS = { testDir: 'e2e/screenshots', testMatch: '*.screens.js', timeout: 300_000 };
+
 module.exports = defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
@@ -19,12 +21,8 @@ module.exports = defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.js' },
-    {
-      name: 'screenshots',
-      testDir: 'e2e/screenshots',
-      testMatch: '*.screens.js',
-      timeout: 300_000,
-    },
+    { name: 'screenshots', ...TOURS },
+    { name: 'axe', ...TOURS, grep: /light regular/ },
   ],
   webServer: [
     {

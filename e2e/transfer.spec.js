@@ -6,7 +6,6 @@ import {
   enterSecret,
   getButton,
   getInput,
-  getText,
   importSample,
   openPackage,
   openTab,

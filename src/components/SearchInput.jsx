@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from './EmptyState';
 import { Input } from './form/Input';
 
-export function SearchInput(props) {
+export function SearchInput({ subject, ...props }) {
   const { t } = useTranslation();
   return (
     <Input
       role="searchbox"
-      aria-label={t('search.label')}
-      placeholder={t('search.placeholder')}
+      aria-label={t(`search.${subject}.label`)}
+      placeholder={t(`search.${subject}.placeholder`)}
       enterKeyHint="search"
       autoCapitalize="characters"
       {...props}
@@ -17,9 +17,13 @@ export function SearchInput(props) {
   );
 }
 
-export function NoSearchResults() {
+export function NoSearchResults({ subject }) {
   const { t } = useTranslation();
   return (
-    <EmptyState icon="search" title={t('search.emptyTitle')} message={t('search.emptyMessage')} />
+    <EmptyState
+      icon="search"
+      title={t(`search.${subject}.emptyTitle`)}
+      message={t(`search.${subject}.emptyMessage`)}
+    />
   );
 }

@@ -22,10 +22,10 @@ export function VehicleChooser({ onChoose }) {
       data={vehicles.filter((vehicle) => matchesVehicleSearch(vehicle, query))}
       header={
         vehicles.length >= MIN_SEARCHABLE_COUNT ? (
-          <SearchInput value={query} onChangeText={setQuery} />
+          <SearchInput subject="vehicles" value={query} onChangeText={setQuery} />
         ) : null
       }
-      emptyState={<NoSearchResults />}
+      emptyState={<NoSearchResults subject="vehicles" />}
       renderItem={({ item: vehicle }) => (
         <Card className="">
           <Touchable onPress={() => onChoose(vehicle.id)} className="flex-row items-center p-4">

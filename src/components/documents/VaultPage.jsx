@@ -21,9 +21,9 @@ function DecryptedPage({ page, skeletonFill, ...imageProps }) {
   if (!result && !error) return <Skeleton fill={skeletonFill} style={{ flex: 1 }} />;
   if (!result?.bytes) {
     return (
-      <View className="flex-1 items-center justify-center gap-3 overflow-hidden rounded-lg bg-surfaceMuted p-4">
+      <View className="flex-1 items-center justify-center gap-3 overflow-hidden rounded-lg bg-surfaceMuted p-2">
         {alteredBadge}
-        <AppText variant="caption" color="textMuted" className="text-center">
+        <AppText variant="pageNote" color="textMuted" className="text-center">
           {error ? translateError(error) : t('integrity.pageHidden')}
         </AppText>
       </View>

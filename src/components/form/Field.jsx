@@ -14,7 +14,7 @@ export function Field({ label, hint, error, isSuggested, children }) {
 
   return (
     <View className="gap-1.5">
-      <View className="min-h-[26px] flex-row flex-wrap items-end justify-between gap-1">
+      <View className="min-h-[26px] flex-row flex-wrap content-end items-end justify-between gap-1">
         <AppText variant="label">{label}</AppText>
         {isSuggested && <Badge status="valid" icon="scan" label={t('form.suggested')} />}
       </View>

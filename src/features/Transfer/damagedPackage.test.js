@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildPage } from '../../../test/factories';
 import { launchApp, launchWithVehicle, listFileUris } from '../../../test/launchApp';

@@ -1,10 +1,17 @@
 import { normalizePlate } from './plates';
 
-/** True if each word of `query` occurs in a field of `vehicle`, ignoring case and punctuation. */
-export function matchesVehicleSearch(vehicle, query) {
-  const words = query.split(/\s+/).filter(Boolean).map(normalizePlate);
+const foldText = (text) => normalizePlate(text).normalize('NFD').replace(/\p{M}/gu, '');
+
+/**
+ * True if each word of `query` occurs in a field of `vehicle` or in `extraText`, ignoring case,
+ * accents and punctuation.
+ */
+export function matchesVehicleSearch(vehicle, query, extraText = '') {
   const { plate, make, model, year, colour, chassisNo } = vehicle;
+  const words = query.split(/\s+/).filter(Boolean);
   return words.every((word) =>
-    normalizePlate([plate, make, model, year, colour, chassisNo].join('|')).includes(word),
+    foldText([plate, make, model, year, colour, chassisNo, extraText].join('|')).includes(
+      foldText(word),
+    ),
   );
 }

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -11,11 +12,23 @@ const STATUS_ICONS = {
   expired: { name: 'close-circle', color: 'dangerOnDark', selectedColor: 'officerExpired' },
 };
 
+// Leaves part of the previous tab in view.
+const SCROLL_MARGIN = 100;
+
 export function DocumentTabs({ view, shownDocument, onSelect }) {
   const { t } = useTranslation();
+  const scrollRef = useRef(null);
+  const tabOffsetsRef = useRef({});
+
+  useEffect(() => {
+    const offset = tabOffsetsRef.current[shownDocument.id] ?? 0;
+    scrollRef.current.scrollTo({ x: Math.max(0, offset - SCROLL_MARGIN), animated: false });
+  }, [shownDocument.id]);
+
   return (
     <View>
       <ScrollView
+        ref={scrollRef}
         horizontal
         role="tablist"
         showsHorizontalScrollIndicator={false}
@@ -32,6 +45,9 @@ export function DocumentTabs({ view, shownDocument, onSelect }) {
               aria-selected={isSelected}
               aria-label={`${getDocumentName(document)}, ${t(`status.${status}`)}`}
               onPress={() => onSelect(document)}
+              onLayout={({ nativeEvent }) => {
+                tabOffsetsRef.current[document.id] = nativeEvent.layout.x;
+              }}
               className={`grow flex-row items-center justify-center gap-1 rounded-input px-3 ${isSelected ? 'bg-white' : 'bg-darkSurface'}`}
             >
               <Icon
@@ -39,7 +55,7 @@ export function DocumentTabs({ view, shownDocument, onSelect }) {
                 size={16}
                 color={isSelected ? icon.selectedColor : icon.color}
               />
-              <AppText variant="label" color={isSelected ? 'onBrand' : 'onDark'}>
+              <AppText variant="pageNote" color={isSelected ? 'onBrand' : 'onDark'}>
                 {getDocumentName(document)}
               </AppText>
             </Touchable>

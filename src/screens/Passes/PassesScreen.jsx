@@ -2,26 +2,24 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { AdaptiveRow } from '../../components/AdaptiveRow';
-import { AddButton } from '../../components/AddButton';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
 import { HeroOverlap, HeroScreen } from '../../components/HeroScreen';
 import { LicencePlate } from '../../components/LicencePlate';
+import { ListTab } from '../../components/ListTab';
 import { ScrollContent } from '../../components/Screen';
 import { Totals } from '../../components/Totals';
 import { Touchable } from '../../components/Touchable';
 import { ValueColumns } from '../../components/ValueColumns';
 import { isPassOpen, selectPasses } from '../../features/Passes/passSelectors';
-import { selectVehicleById } from '../../features/Vehicles/vehicleSelectors';
-import { useRecord } from '../../hooks/useRecord';
+import { matchesVehicleSearch } from '../../features/Vehicles/matchesVehicleSearch';
+import { selectVehicles } from '../../features/Vehicles/vehicleSelectors';
 import { PassBadge } from './PassBadge';
 import { getEndColumn } from './PassTicket';
 
-function PassCard({ pass, onPress }) {
+function PassCard({ pass, vehicle, onPress }) {
   const { t } = useTranslation();
-  const vehicle = useRecord(selectVehicleById, pass.vehicleId);
   return (
     <Card className="">
       <Touchable onPress={onPress} className="gap-3 p-4">
@@ -40,6 +38,8 @@ function PassCard({ pass, onPress }) {
 export function PassesScreen({ navigation }) {
   const { t } = useTranslation();
   const passes = useSelector(selectPasses);
+  const vehicles = useSelector(selectVehicles);
+  const getVehicle = (pass) => vehicles.find(({ id }) => id === pass.vehicleId);
   const openCount = passes.filter(isPassOpen).length;
   const createPass = () => navigation.navigate('CreatePass');
 
@@ -64,22 +64,28 @@ export function PassesScreen({ navigation }) {
     { value: passes.length - openCount, label: t('passes.endedTotal'), color: 'textMuted' },
   ];
   return (
-    <HeroScreen title={t('tabs.Passes')} hasOverlap>
-      <CardList
-        data={passes}
-        keyExtractor={(pass) => pass.id}
-        header={
-          <HeroOverlap>
-            <Card>
-              <Totals totals={totals} />
-            </Card>
-          </HeroOverlap>
-        }
-        renderItem={({ item }) => (
-          <PassCard pass={item} onPress={() => navigation.navigate('Pass', { passId: item.id })} />
-        )}
-      />
-      <AddButton label={t('passes.new')} onPress={createPass} />
-    </HeroScreen>
+    <ListTab
+      title={t('tabs.Passes')}
+      subject="passes"
+      items={passes}
+      matchesQuery={(pass, query) => matchesVehicleSearch(getVehicle(pass), query, pass.renterName)}
+      keyExtractor={(pass) => pass.id}
+      header={
+        <HeroOverlap>
+          <Card>
+            <Totals totals={totals} />
+          </Card>
+        </HeroOverlap>
+      }
+      renderItem={({ item }) => (
+        <PassCard
+          pass={item}
+          vehicle={getVehicle(item)}
+          onPress={() => navigation.navigate('Pass', { passId: item.id })}
+        />
+      )}
+      addLabel={t('passes.new')}
+      onAdd={createPass}
+    />
   );
 }

@@ -3,7 +3,7 @@ import { Card } from '../../components/Card';
 
 export function TextCard({ title, text }) {
   return (
-    <Card className="gap-1 p-4">
+    <Card accessible tabIndex={0} className="gap-1 p-4">
       <AppText variant="heading" role="heading">
         {title}
       </AppText>

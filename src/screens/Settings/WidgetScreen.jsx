@@ -28,7 +28,9 @@ function WidgetPreview() {
       {Boolean(message) && <AppText className="py-8 text-center">{message}</AppText>}
       {rows.map((row, index) => (
         <AdaptiveRow key={row.plate}>
-          <LicencePlate plate={summaries[index].vehicle.plate} size="small" />
+          <View className="min-w-20 items-start">
+            <LicencePlate plate={summaries[index].vehicle.plate} size="small" />
+          </View>
           <View className="shrink grow">
             <AppText variant="caption" color="textMuted">
               {row.paper}

@@ -54,7 +54,7 @@ export function TicketList({ licence, alertMessageId }) {
         <TicketSummary licence={licence} />
       </HeroOverlap>
       <OfflineNotice message={t('tickets.offline', { time })} />
-      <ErrorNotice error={error} onRetry={refreshList} fallbackAction={siteAction} />
+      <ErrorNotice error={canRefresh && error} onRetry={refreshList} fallbackAction={siteAction} />
       <TicketNotices licence={licence} />
     </>
   );

@@ -34,17 +34,24 @@ export function createEncryptedStore(
   const mutex = new Mutex();
   let records = null;
   let generation = 0;
+  // True while `records` come from an older generation, because the newest is corrupt.
+  let isFallback = false;
+
+  async function commitRecords(key, nextGeneration, nextRecords) {
+    await indexFiles.writeIndex(key, nextGeneration, nextRecords).catch(throwWriteError);
+    records = nextRecords;
+    generation = nextGeneration;
+    isFallback = false;
+  }
 
   async function createStore() {
     const key = await storeKey.createKey();
-    await indexFiles.writeIndex(key, 1, emptyRecords);
-    records = emptyRecords;
-    generation = 1;
+    await commitRecords(key, 1, emptyRecords);
     return key;
   }
 
   async function finishInterruptedChange() {
-    if (!(await blobFiles.isDirty())) return;
+    if (isFallback || !(await blobFiles.isDirty())) return;
     await indexFiles.deleteGenerationsBefore(generation);
     await blobFiles.deleteBlobs(await blobFiles.listUnreferencedIds(listFileIds(records)));
   }
@@ -54,7 +61,8 @@ export function createEncryptedStore(
     const index = await indexFiles.readIndex(key);
     records = { ...emptyRecords, ...index.records };
     generation = index.lastGeneration;
-    if (!index.isFallback) await finishInterruptedChange().catch(logError);
+    isFallback = index.isFallback;
+    await finishInterruptedChange().catch(logError);
     return key;
   }
 
@@ -85,9 +93,7 @@ export function createEncryptedStore(
     if (nextRecords === records) return;
     const removedIds = listRemovedFileIds(records, nextRecords);
     if (removedIds.length > 0) await markDirty();
-    await indexFiles.writeIndex(key, generation + 1, nextRecords).catch(throwWriteError);
-    records = nextRecords;
-    generation += 1;
+    await commitRecords(key, generation + 1, nextRecords);
 
     // The change is committed, so a failed clean-up must not be reported as a failed save.
     try {

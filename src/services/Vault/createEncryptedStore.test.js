@@ -54,6 +54,20 @@ test('reports a damaged vault and changes no file when every index copy is corru
   expect(phone.files).toEqual(filesBefore);
 });
 
+test('keeps the older generation that it fell back to when a later change fails', async () => {
+  const phone = await createStoredPhone();
+  phone.files.set('file:///documents/vault/index-99-a', Buffer.alloc(0));
+  phone.files.set('file:///documents/vault/dirty', Buffer.alloc(1));
+  const vault = createVault(phone);
+  await vault.openStore();
+
+  await expect(vault.updateRecords(() => Promise.reject(new Error('failed')))).rejects.toThrow(
+    'failed',
+  );
+
+  expect((await createVault(phone).openStore()).vehicles).toMatchObject([{ plate: '1234AB' }]);
+});
+
 test('reports a damaged vault when blobs remain without an index', async () => {
   const phone = await createStoredPhone();
   listIndexUris(phone).forEach((uri) => phone.files.delete(uri));
