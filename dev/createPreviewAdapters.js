@@ -1,5 +1,4 @@
 import { Buffer } from 'buffer';
-import { del, get, keys, set } from 'idb-keyval';
 
 import { createEncodingAdapter } from '../src/adapters/createEncodingAdapter';
 import { preferences } from '../src/adapters/preferences';
@@ -7,6 +6,7 @@ import { createServerConnection } from '../src/adapters/serverConnection';
 import { createPushService } from '../src/services/Push/createPushService';
 import { createBrowserCamera } from './browser/camera';
 import { browserCrypto } from './browser/crypto';
+import { createBrowserFileStorage } from './browser/fileStorage';
 import { createBrowserImages } from './browser/images';
 import { InlinePicker } from './browser/InlinePicker';
 import { browserKeyStore } from './browser/keyStore';
@@ -34,7 +34,7 @@ export function createPreviewAdapters() {
   const device = createFakeDevice({
     notificationPermission: localStorage.getItem('criss.vault') ? 'granted' : 'undetermined',
   });
-  const fileSystem = createKeyValueFileSystem({ get, set, keys, delete: del });
+  const fileSystem = createKeyValueFileSystem(createBrowserFileStorage());
   const serverConnection = createServerConnection({
     apiUrl: localStorage.getItem('preview.apiUrl') ?? DEFAULT_API_URL,
   });

@@ -3,7 +3,7 @@ import { createListenerMiddleware } from '@reduxjs/toolkit';
 import { selectIsOnline, selectNotificationPermission } from '../features/Device/deviceSlice';
 import {
   appBackgrounded,
-  selectHasRecords,
+  selectCanInterrupt,
   selectIsInBackground,
   selectIsUnlocked,
 } from '../features/Lock/lockSlice';
@@ -34,7 +34,7 @@ const keyListener = {
 
 const remindersAndWidgetsListener = {
   predicate: matchChanges(
-    selectIsUnlocked,
+    selectCanInterrupt,
     selectNotificationPermission,
     (state) => state.records.papersRevision,
     (state) => state.settings.remindersOn,
@@ -43,8 +43,9 @@ const remindersAndWidgetsListener = {
     cancelActiveListeners();
     // Timers stop in the background, so leaving the app ends the delay.
     if (!selectIsInBackground(getState())) await condition(appBackgrounded.match, SYNC_DELAY_MS);
-    if (selectHasRecords(getState()))
-      await Promise.all([dispatch(syncReminders()), dispatch(syncWidgets())]);
+    // A fleet's sync would delay the Lock screen and Officer Mode. It runs when they close.
+    if (!selectCanInterrupt(getState())) return;
+    await Promise.all([dispatch(syncReminders()), dispatch(syncWidgets())]);
   },
 };
 

@@ -22,10 +22,14 @@ export function getReminderTimes(expiryDate, now) {
 
 /** Returns `{fireAt, subjects}` for each time after `now` that any of `subjects` is due. */
 export function buildReminderSchedule(subjects, now) {
-  const reminders = subjects.flatMap((subject) =>
-    getReminderTimes(subject.expiryDate, now).map(({ fireAt }) => ({ fireAt, subject })),
+  const reminders = [...groupBy(subjects, (subject) => subject.expiryDate)].flatMap(
+    ([expiryDate, dueSubjects]) =>
+      getReminderTimes(expiryDate, now).map(({ fireAt }) => ({ fireAt, dueSubjects })),
   );
   return [...groupBy(reminders, (reminder) => reminder.fireAt)]
-    .map(([fireAt, group]) => ({ fireAt, subjects: group.map((reminder) => reminder.subject) }))
+    .map(([fireAt, group]) => ({
+      fireAt,
+      subjects: group.flatMap((reminder) => reminder.dueSubjects),
+    }))
     .sort((first, second) => compareStrings(first.fireAt, second.fireAt));
 }

@@ -2,11 +2,7 @@ import { i18n } from '../../locales/i18n';
 import { groupBy } from '../../utils/collections';
 import { getJamaicaInstant, MS_PER_DAY } from '../../utils/jamaicaTime';
 import { AMBER_DAY_COUNT, URGENT_DAY_COUNT } from '../Documents/expiryStatus';
-import {
-  compareWorstFirst,
-  groupDocumentsByVehicle,
-  summarizeVehicle,
-} from '../Documents/vehicleSummary';
+import { groupDocumentsByVehicle, summarizeVehicle } from '../Documents/vehicleSummary';
 import { createMessageContent, createWidgetContent } from './widgetContent';
 
 // WidgetKit renders every entry in advance, within a 30 MB memory limit.
@@ -49,7 +45,7 @@ export function buildWidgetTimeline(records, now) {
   );
   const createEntry = (startMs) => ({
     startMs,
-    content: createWidgetContent([...summaries].sort(compareWorstFirst)),
+    content: createWidgetContent(summaries),
   });
 
   const timeline = [createEntry(now.getTime())];

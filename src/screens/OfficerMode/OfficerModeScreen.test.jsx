@@ -175,3 +175,14 @@ test('suppresses notification banners', async () => {
 
   expect(phone.notifications.state.canShowBanner()).toBe(false);
 });
+
+test('leaves the widget sync until it closes', async () => {
+  const { phone } = await openOfficerMode();
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(phone.widgets.timeline).toBeNull();
+
+  await pressControl('Close Officer Mode');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(phone.widgets.timeline[0].content.rows).toHaveLength(1);
+});
