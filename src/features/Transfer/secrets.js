@@ -1,6 +1,6 @@
 import { digitsSchema } from '../../utils/formSchemas';
 
-export const MIN_PIN_LENGTH = 6;
+const MIN_PIN_LENGTH = 6;
 export const MAX_PIN_LENGTH = 12;
 
 // Crockford's base 32 has no I, L, O or U. 24 characters hold 120 bits.

@@ -67,9 +67,9 @@ export function OfficerHeader({ vehicle, view, shownDocument, onClose }) {
           className="bg-scrimLight"
         />
       </View>
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
         <LicencePlate plate={vehicle.plate} size={isCompact ? 'medium' : 'large'} />
-        <View className="flex-1">
+        <View className="max-w-full">
           <AppText variant="officer" color="white" numberOfLines={2}>
             {formatVehicleName(vehicle)}
           </AppText>

@@ -66,13 +66,15 @@ export function OfficerPapers({ vehicle, exitError, onClose }) {
             pageCount={entry.document.pages.length}
             onChange={(pageIndex) => setSelectedIndex(entryIndex + pageIndex - entry.pageIndex)}
           />
-          <DocumentTabs
-            view={view}
-            shownDocument={entry.document}
-            onSelect={(selected) =>
-              setSelectedIndex(entries.findIndex(({ document }) => document === selected))
-            }
-          />
+          {view.documents.length > 1 && (
+            <DocumentTabs
+              view={view}
+              shownDocument={entry.document}
+              onSelect={(selected) =>
+                setSelectedIndex(entries.findIndex(({ document }) => document === selected))
+              }
+            />
+          )}
         </>
       ) : (
         <View className="flex-1 justify-center px-8">

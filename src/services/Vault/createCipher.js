@@ -1,6 +1,6 @@
 import { AppError } from '../../utils/AppError';
 
-export const KEY_BYTE_COUNT = 32;
+const KEY_BYTE_COUNT = 32;
 const IV_BYTE_COUNT = 12;
 const AUTH_TAG_BYTE_COUNT = 16;
 export const ENVELOPE_OVERHEAD_BYTE_COUNT = IV_BYTE_COUNT + AUTH_TAG_BYTE_COUNT;
