@@ -4,7 +4,6 @@ import {
   getButton,
   getInput,
   getText,
-  openTab,
   pickSamples,
   pressButton,
   restartApp,
