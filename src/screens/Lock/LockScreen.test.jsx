@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { deleteVaultKey } from '../../../dev/vaultFaults';
 import { launchWithVehicle } from '../../../test/launchApp';
@@ -72,6 +73,19 @@ test('a re-lock closes an open sheet', async () => {
   await pressControl('Unlock');
 
   expect(screen.queryByText('Erase the vault?')).toBeNull();
+});
+
+test("Android's back button leaves the app instead of navigating behind the lock", async () => {
+  const { phone } = await renderWithVehicle();
+  const listenerSpy = jest.spyOn(BackHandler, 'addEventListener');
+  const exitSpy = jest.spyOn(BackHandler, 'exitApp');
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  await leaveApp(phone, 10_000);
+  platform.restore();
+
+  const isHandled = listenerSpy.mock.lastCall[1]();
+
+  expect([isHandled, exitSpy.mock.calls.length]).toEqual([true, 1]);
 });
 
 test('a tap on the widget opens the Lock screen', async () => {
